@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+
+import BetterSqlite3 from 'better-sqlite3';
+
+import { prepareUserDatabase } from '../src/data/migrations/prepare-user-database';
+import { createDatabase, type Database, type SqliteDriver, type SqlValue } from '../src/services/database';
+import { BIBLE_DATABASE_PATH } from './paths';
+
+/** Opens the user database with better-sqlite3 and attaches the built Bible file. */
+export function openNodeDriver(userDatabasePath: string = ':memory:'): SqliteDriver {
+  if (!existsSync(BIBLE_DATABASE_PATH)) {
+    throw new Error(`${BIBLE_DATABASE_PATH} does not exist. Run "npm run build:database".`);
+  }
+  const connection = new BetterSqlite3(userDatabasePath);
+  connection.prepare('ATTACH DATABASE ? AS bible').run(BIBLE_DATABASE_PATH);
+  return {
+    async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+      return connection.prepare<unknown[], Row>(sql).all(parameters);
+    },
+    async executeStatement(sql, parameters = []) {
+      return { changedRowCount: connection.prepare(sql).run(parameters).changes };
+    },
+    async executeScript(sql) {
+      connection.exec(sql);
+    },
+    async closeConnection() {
+      connection.close();
+    },
+  };
+}
+
+/** Opens and migrates the app's database for scripts and tests. */
+export async function openNodeDatabase(userDatabasePath?: string): Promise<Database> {
+  const database = createDatabase(openNodeDriver(userDatabasePath));
+  await prepareUserDatabase(database);
+  return database;
+}

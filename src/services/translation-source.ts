@@ -1,0 +1,3 @@
+export interface TranslationSource {
+  getChapter(translationId: string, bookId: number, chapter: number): Promise<{ verse: number; text: string }[]>;
+}
