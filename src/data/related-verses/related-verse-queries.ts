@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { PassagePreview } from '../../domain/topics/passage-preview';
+import { useServices } from '../../services/services-context';
+import { listRelatedPassages, listRelatedRanges } from './related-verse-store';
+
+export function useRelatedPassages(verseId: number): UseQueryResult<PassagePreview[]> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['bible', 'related-passages', verseId],
+    queryFn: () => listRelatedPassages(database, verseId),
+    staleTime: Infinity,
+  });
+}
+
+/** Counts the passages of `useRelatedPassages` without loading their text. */
+export function useRelatedPassageCount(verseId: number): UseQueryResult<number> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['bible', 'related-passage-count', verseId],
+    queryFn: async () => (await listRelatedRanges(database, verseId)).length,
+    staleTime: Infinity,
+  });
+}
