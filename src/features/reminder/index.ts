@@ -1,0 +1,1 @@
+export { cancelAllReminders } from './reminder-sync';

@@ -1,0 +1,1 @@
+export { resetWidgets } from './widget-sync';
