@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useColors } from '../../ui/theme';
+
+interface DownloadIndicatorProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DownloadIndicator({ label, style }: DownloadIndicatorProps): ReactElement {
+  const colors = useColors();
+  return <ActivityIndicator accessible role="progressbar" aria-label={label} color={colors.accent} style={style} />;
+}

@@ -1,0 +1,4 @@
+export { CompareScreen } from './compare-screen';
+export { OnlineTranslationsRow } from './online-translations-row';
+export { TranslationFallbackBanner } from './translation-fallback-banner';
+export { TranslationSelector } from './translation-selector';
