@@ -14,9 +14,9 @@ export function readInputHash(databasePath: string): string | null {
   const connection = new BetterSqlite3(databasePath, { readonly: true });
   try {
     return connection.prepare<[], string>('SELECT input_hash FROM build_info').pluck().get() ?? null;
-  } catch (error) {
-    if (error instanceof BetterSqlite3.SqliteError) return null;
-    throw error;
+  } catch {
+    // The caller rebuilds an unreadable file, whatever the cause.
+    return null;
   } finally {
     connection.close();
   }

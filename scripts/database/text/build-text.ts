@@ -4,8 +4,8 @@ import { BOOKS, getBook } from '../../../src/domain/books';
 import { decodeVerseId } from '../../../src/domain/verse-id';
 import { serializeOffsets, serializeTextRanges } from '../../../src/domain/verse-layout';
 import { readCleanText, type CleanText } from './clean-text';
-import { readKjvParagraphVerseIds, readWebLayout } from './layout-sources';
 import { computeParagraphStarts } from './paragraph-layout';
+import { readKjvParagraphVerseIds, readWebParagraphVerseIds } from './paragraph-sources';
 import { computePoetryLayout } from './poetry-layout';
 
 const SCHEMA = `
@@ -53,11 +53,10 @@ function insertBooks(connection: BetterSqlite3.Database): void {
 }
 
 function insertVerses(connection: BetterSqlite3.Database, { verses, headings }: CleanText): void {
-  const webLayout = readWebLayout();
-  const lineOffsetsByVerseId = computePoetryLayout(verses, webLayout.poetryVerseIds);
+  const lineOffsetsByVerseId = computePoetryLayout(verses);
   const paragraphStartIds = computeParagraphStarts(verses, {
     kjvVerseIds: readKjvParagraphVerseIds(),
-    webVerseIds: webLayout.paragraphVerseIds,
+    webVerseIds: readWebParagraphVerseIds(),
     headingVerseIds: new Set(headings.keys()),
   });
   const statement = connection.prepare(

@@ -16,6 +16,9 @@ export interface Capital {
 /** A word is a name or title, such as "King", when prose capitalizes it in mid-clause at least this often. */
 const MIN_TITLE_RATIO = 0.01;
 
+/** A shorter clause, such as "Or," or "And thou,", never forms a line by itself. */
+const MIN_CLAUSE_LENGTH = 10;
+
 const CAPITALIZED_WORD_PATTERN = /(?<=[ —])\(?([A-Z][A-Za-z-]*)/g;
 const MID_CLAUSE_CAPITAL_PATTERN = /(?<=[a-z] )[A-Z][a-z-]*/g;
 const LOWERCASE_WORD_PATTERN = /(?<= )[a-z][a-z-]*/g;
@@ -25,10 +28,13 @@ const SPEECH_INTRODUCTION_PATTERN =
   /\b(?:say|sayest|saith|saying|said|saidst|spake|answered|cry|crieth|cried|written)\b[^.;:?!]*[,:]$/i;
 
 /** A poetry line never ends with one of these words, so a capital after it is a title: "my Rock". */
-const DETERMINER_PATTERN = /\b(?:the|a|an|my|thy|his|her|our|your|their|o|of|and|called)$/i;
+const INCOMPLETE_PHRASE_PATTERN = /\b(?:the|a|an|my|thy|his|her|our|your|their|o|of|and|called)$/i;
 
 /** These words continue a sentence far more often than they open a quotation. */
 const CONJUNCTIONS = new Set(['And', 'Nor', 'Or']);
+
+/** The ASV uses this word as a name in poetry only, so the prose counts miss it. */
+const POETIC_NAME = 'destruction';
 
 /** Returns, in lowercase, the words that `proseTexts` do not use as a name or title. */
 export function collectCommonWords(allTexts: readonly string[], proseTexts: readonly string[]): Set<string> {
@@ -38,6 +44,7 @@ export function collectCommonWords(allTexts: readonly string[], proseTexts: read
   for (const [word, lowercaseCount] of Object.entries(lowercaseCounts)) {
     if ((titleCounts[word] ?? 0) < lowercaseCount * MIN_TITLE_RATIO) commonWords.add(word);
   }
+  commonWords.delete(POETIC_NAME);
   return commonWords;
 }
 
@@ -58,8 +65,10 @@ export function listCapitals(text: string, commonWords: ReadonlySet<string>): Ca
 function classifyCapital(word: string, precedingText: string, commonWords: ReadonlySet<string>): CapitalKind | null {
   if (word === 'Selah') return null;
   if (/(?:[.?!][)—]?|Selah)$/.test(precedingText)) return 'clause';
-  if (SPEECH_INTRODUCTION_PATTERN.test(precedingText) && !CONJUNCTIONS.has(word)) return 'clause';
-  if (commonWords.has(word.toLowerCase())) return DETERMINER_PATTERN.test(precedingText) ? null : 'line';
+  if (CONJUNCTIONS.has(word)) return 'line';
+  if (precedingText.length < MIN_CLAUSE_LENGTH) return null;
+  if (SPEECH_INTRODUCTION_PATTERN.test(precedingText)) return 'clause';
+  if (commonWords.has(word.toLowerCase())) return INCOMPLETE_PHRASE_PATTERN.test(precedingText) ? null : 'line';
   if (/[;:]\)?$/.test(precedingText)) return 'clause';
   return precedingText.endsWith(',') ? 'name' : null;
 }

@@ -12,7 +12,7 @@ interface SplitRule {
 
 /** When an ambiguous capital splits a line, in order of precedence. */
 const SPLIT_RULES: readonly SplitRule[] = [
-  { kind: 'clause', minLineLength: 46, minPartLength: 16 },
+  { kind: 'clause', minLineLength: 46, minPartLength: 15 },
   { kind: 'name', minLineLength: 62, minPartLength: 20 },
 ];
 

@@ -4,7 +4,7 @@ import { BOOKS, type Book } from '../../../src/domain/books';
 import { encodeVerseId } from '../../../src/domain/verse-id';
 import { readPackageData } from './package-data';
 
-// The ASV package has no layout, so the build takes hints from the KJV and the World English Bible (WEB).
+// The ASV package has no paragraphs, so the build takes hints from the KJV and the World English Bible (WEB).
 
 const kjvLayoutSchema = z.array(z.tuple([z.string()], z.unknown()));
 
@@ -16,13 +16,6 @@ const webBookSchema = z.array(
     value: z.string().optional(),
   }),
 );
-
-export interface WebLayout {
-  /** The verses that have at least one poetry line. */
-  poetryVerseIds: Set<number>;
-  /** The verses whose first word starts a paragraph or a stanza. */
-  paragraphVerseIds: Set<number>;
-}
 
 /** Returns the verses that have a paragraph mark in the KJV. The marks end at Acts 20:36. */
 export function readKjvParagraphVerseIds(): Set<number> {
@@ -41,8 +34,9 @@ export function readKjvParagraphVerseIds(): Set<number> {
   return verseIds;
 }
 
-export function readWebLayout(): WebLayout {
-  const layout: WebLayout = { poetryVerseIds: new Set(), paragraphVerseIds: new Set() };
+/** Returns the verses whose first word starts a paragraph or a stanza in the WEB. */
+export function readWebParagraphVerseIds(): Set<number> {
+  const verseIds = new Set<number>();
   for (const book of BOOKS) {
     let previousVerseId = 0;
     let startsBlock = false;
@@ -51,13 +45,12 @@ export function readWebLayout(): WebLayout {
       // A block can open with a blank entry that has the number of the preceding verse.
       if (!chapterNumber || !verseNumber || !value?.trim()) continue;
       const verseId = encodeVerseId({ bookId: book.id, chapter: chapterNumber, verse: verseNumber });
-      if (type === 'line text') layout.poetryVerseIds.add(verseId);
-      if (startsBlock && verseId !== previousVerseId) layout.paragraphVerseIds.add(verseId);
+      if (startsBlock && verseId !== previousVerseId) verseIds.add(verseId);
       previousVerseId = verseId;
       startsBlock = false;
     }
   }
-  return layout;
+  return verseIds;
 }
 
 function readWebBook(book: Book): z.infer<typeof webBookSchema> {
