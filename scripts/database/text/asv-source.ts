@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { isOmittedVerse } from '../../../src/domain/omitted-verses';
 import { readPackageData } from './package-data';
+import { isOmittedVerse } from '../../../src/domain/omitted-verses';
 
 /** The package ends 3 John with a verse 15 whose whole text is this value. */
 const PLACEHOLDER_MARKUP = '[]';

@@ -1,12 +1,12 @@
 import type BetterSqlite3 from 'better-sqlite3';
 
-import { BOOKS, getBook } from '../../../src/domain/books';
-import { decodeVerseId } from '../../../src/domain/verse-id';
-import { serializeOffsets, serializeTextRanges } from '../../../src/domain/verse-layout';
 import { readCleanText, type CleanText } from './clean-text';
 import { computeParagraphStarts } from './paragraph-layout';
 import { readKjvParagraphVerseIds, readWebParagraphVerseIds } from './paragraph-sources';
 import { computePoetryLayout } from './poetry-layout';
+import { BOOKS, getBook } from '../../../src/domain/books';
+import { decodeVerseId } from '../../../src/domain/verse-id';
+import { serializeOffsets, serializeTextRanges } from '../../../src/domain/verse-layout';
 
 const SCHEMA = `
   CREATE TABLE books (

@@ -1,9 +1,9 @@
-import type { Verse } from '../../../src/domain/verse';
-import { decodeVerseId } from '../../../src/domain/verse-id';
 import { readAsvMarkups } from './asv-source';
 import { applyCorrections, readCorrections } from './corrections';
 import { normalizeDashes, parseMarkup } from './markup';
 import { extractLetterHeadings, extractPsalmTitles, PSALM_TITLE_VERSE_NUMBER } from './psalm-headings';
+import type { Verse } from '../../../src/domain/verse';
+import { decodeVerseId } from '../../../src/domain/verse-id';
 
 export interface CleanText {
   /** In canonical order. */

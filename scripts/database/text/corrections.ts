@@ -1,7 +1,7 @@
 import { escapeRegExp } from 'es-toolkit';
 
-import { formatVerseReference } from '../../../src/domain/reference-format';
 import { parseOsisVerse, readTableRows } from './table-file';
+import { formatVerseReference } from '../../../src/domain/reference-format';
 
 export interface Correction {
   /** Verse number 0 addresses a Psalm title. */

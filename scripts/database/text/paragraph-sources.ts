@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { readPackageData } from './package-data';
 import { BOOKS, type Book } from '../../../src/domain/books';
 import { encodeVerseId } from '../../../src/domain/verse-id';
-import { readPackageData } from './package-data';
 
 // The ASV package has no paragraphs, so the build takes hints from the KJV and the World English Bible (WEB).
 

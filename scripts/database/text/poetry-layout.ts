@@ -1,10 +1,10 @@
 import { partition } from 'es-toolkit';
 
-import type { Verse } from '../../../src/domain/verse';
-import { containsVerse, type VerseRange } from '../../../src/domain/verse-id';
 import { collectCommonWords, listCapitals } from './capitals';
 import { computeLineOffsets } from './poetry-lines';
 import { parseOsisVerse, readTableRows } from './table-file';
+import type { Verse } from '../../../src/domain/verse';
+import { containsVerse, type VerseRange } from '../../../src/domain/verse-id';
 
 /** Returns the line offsets of each poetry verse, by verse id. Prose verses have no entry. */
 export function computePoetryLayout(verses: readonly Verse[]): Map<number, number[]> {

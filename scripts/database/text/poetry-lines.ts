@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
-import type { TextRange } from '../../../src/domain/verse';
 import type { Capital, CapitalKind } from './capitals';
+import type { TextRange } from '../../../src/domain/verse';
 
 interface SplitRule {
   kind: CapitalKind;

@@ -1,10 +1,10 @@
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import { getChapter, listVerses } from './verse-store';
 import type { Chapter, Verse } from '../../domain/verse';
 import type { ChapterLocation } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
 import { useServices } from '../../services/services-context';
-import { getChapter, listVerses } from './verse-store';
 
 // Bundled data cannot change while the app runs, so these queries never become stale.
 
