@@ -3,7 +3,7 @@ import type { ChapterRequest, ChapterResponse, TranslationVerse } from '../../do
 import type { Chapter } from '../../domain/verse';
 import type { SqlExecutor } from '../../services/database';
 
-export interface CachedChapter extends ChapterResponse {
+interface CachedChapter extends ChapterResponse {
   fetchedAt: number;
 }
 

@@ -1,11 +1,12 @@
 import { useMutation, useQueries, type UseQueryResult } from '@tanstack/react-query';
 
-import { getCachedChapter, upsertCachedChapter, type CachedChapter } from './cached-chapter-store';
+import { getCachedChapter, upsertCachedChapter } from './cached-chapter-store';
 import { executeRequest, MANUAL_RETRY_QUERY_OPTIONS, type FailedFetch, type FetchResult } from './fetch-result';
 import { buildTranslationChapter } from '../../domain/translation-chapter';
-import type { ChapterRequest } from '../../domain/translation-contract';
+import type { ChapterRequest, ChapterResponse } from '../../domain/translation-contract';
 import type { Chapter } from '../../domain/verse';
 import { useServices } from '../../services/services-context';
+import { readSettings } from '../settings/settings-store';
 
 export type OnlineText<Data> =
   { status: 'reading-cache' } | { status: 'downloading' } | FailedFetch | { status: 'loaded'; data: Data };
@@ -43,18 +44,22 @@ function useCacheQueries(requests: readonly ChapterRequest[]): UseQueryResult<Ch
 }
 
 function useDownloadQueries(requests: readonly ChapterRequest[]): UseQueryResult<FetchResult<Chapter>>[] {
-  const { database, networkMonitor, translationSource } = useServices();
+  const { database, keyValueStore, networkMonitor, translationSource } = useServices();
 
   // A separate mutation, so a failed write shows a message and the downloaded text stays readable.
   // It declares no writtenTables, because that would invalidate the download queries and repeat their requests.
   const { mutate: cacheChapter } = useMutation({
-    mutationFn: (chapter: CachedChapter) => upsertCachedChapter(database, chapter),
+    mutationFn: async (response: ChapterResponse) => {
+      // "Delete all my data" turns the setting off, and a response that arrives later must not add a row.
+      if (!readSettings(keyValueStore).onlineTranslations) return;
+      await upsertCachedChapter(database, { ...response, fetchedAt: Date.now() });
+    },
     meta: { failureSummary: 'Couldn’t save this chapter for offline reading.' },
   });
 
   async function downloadChapter(request: ChapterRequest): Promise<Chapter> {
     const verses = await translationSource.getChapter(request.translationId, request.bookId, request.chapter);
-    cacheChapter({ ...request, verses, fetchedAt: Date.now() });
+    cacheChapter({ ...request, verses });
     return buildTranslationChapter(request, verses);
   }
 

@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Globe from 'lucide-react-native/icons/globe';
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { match } from 'ts-pattern';
 
@@ -19,7 +19,7 @@ export function OnlineTranslationsNotice({ onlineTranslations }: OnlineTranslati
   return match(onlineTranslations)
     .with({ status: 'disabled' }, () => (
       <Banner
-        icon={Globe}
+        icon={Languages}
         message="More translations are available online. Chapters download as you open them."
         action={{ label: 'Turn on', onPress: () => updateSettings({ onlineTranslations: true }) }}
       />

@@ -1,4 +1,4 @@
-import Globe from 'lucide-react-native/icons/globe';
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 
 import { useSetting, useUpdateSettings } from '../../data/settings/settings-queries';
@@ -9,9 +9,9 @@ export function OnlineTranslationsRow(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
     <SwitchRow
-      icon={Globe}
+      icon={Languages}
       title="Online translations"
-      subtitle="Downloads the chapters you open"
+      subtitle="Uses your connection"
       isOn={isEnabled}
       onToggle={(onlineTranslations) => updateSettings({ onlineTranslations })}
     />
