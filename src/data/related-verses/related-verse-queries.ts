@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { listRelatedPassages, listRelatedRanges } from './related-verse-store';
 import type { PassagePreview } from '../../domain/topics/passage-preview';
 import { useServices } from '../../services/services-context';
-import { listRelatedPassages, listRelatedRanges } from './related-verse-store';
 
 export function useRelatedPassages(verseId: number): UseQueryResult<PassagePreview[]> {
   const { database } = useServices();

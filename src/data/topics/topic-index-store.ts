@@ -1,0 +1,71 @@
+import { compact, uniqBy } from 'es-toolkit/array';
+
+import { buildTopicPath, type TopicSummary } from '../../domain/topics/topic';
+import { getTopicKey, getTopicSlug, listQueryKeys } from '../../domain/topics/topic-key';
+import type { SqlExecutor } from '../../services/database';
+
+type TopicSummaryRow = Omit<TopicSummary, 'isTheme'> & { isTheme: 0 | 1 };
+
+const SUMMARY_COLUMNS = 'slug, NULL AS subtopicId, title, is_theme AS isTheme, passage_count AS passageCount';
+
+/** Returns the topic or subtopic that the whole of `query` names, or null. */
+export async function findTopicForQuery(executor: SqlExecutor, query: string): Promise<TopicSummary | null> {
+  const [row] = await executor.selectRows<TopicSummaryRow>(
+    `SELECT topics.slug, topic_aliases.subtopic_id AS subtopicId, topic_aliases.title, topics.is_theme AS isTheme,
+       coalesce(subtopics.passage_count, topics.passage_count) AS passageCount
+     FROM json_each(?) AS candidate
+     CROSS JOIN topic_aliases ON topic_aliases.alias_key = candidate.value
+     JOIN topics ON topics.id = topic_aliases.topic_id
+     LEFT JOIN subtopics ON subtopics.id = topic_aliases.subtopic_id
+     ORDER BY candidate.key LIMIT 1`,
+    [JSON.stringify(listQueryKeys(query))],
+  );
+  return row ? parseSummaryRow(row) : null;
+}
+
+/**
+ * Returns the topic that `searchText` names, then themes with an alias that starts with it, then topics whose title
+ * starts with it, then topics with a later word that does.
+ */
+export async function searchTopics(executor: SqlExecutor, searchText: string): Promise<TopicSummary[]> {
+  // Keys and slugs hold only letters, digits and hyphens, so they need no GLOB escaping.
+  const key = getTopicKey(searchText);
+  const slug = getTopicSlug(searchText);
+  if (key === '') return [];
+
+  const namedTopic = await findTopicForQuery(executor, searchText);
+  const rows = await executor.selectRows<TopicSummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM topics
+     WHERE replace(slug, '-', '') GLOB ? OR slug GLOB ?
+       OR (is_theme AND id IN (SELECT topic_id FROM topic_aliases WHERE alias_key GLOB ? AND subtopic_id IS NULL))
+     ORDER BY is_theme DESC, slug GLOB ? DESC, slug`,
+    [`${key}*`, `*-${slug}*`, `${key}*`, `${slug}*`],
+  );
+  return uniqBy(compact([namedTopic, ...rows.map(parseSummaryRow)]), buildTopicPath);
+}
+
+export async function listTopicsByLetter(executor: SqlExecutor, letter: string): Promise<TopicSummary[]> {
+  const rows = await executor.selectRows<TopicSummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM topics WHERE slug GLOB ? ORDER BY slug`,
+    [`${letter.toLowerCase()}*`],
+  );
+  return rows.map(parseSummaryRow);
+}
+
+export async function listThemes(executor: SqlExecutor): Promise<TopicSummary[]> {
+  const rows = await executor.selectRows<TopicSummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM topics WHERE is_theme ORDER BY slug`,
+  );
+  return rows.map(parseSummaryRow);
+}
+
+export async function listFeaturedThemes(executor: SqlExecutor): Promise<TopicSummary[]> {
+  const rows = await executor.selectRows<TopicSummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM topics WHERE featured_position IS NOT NULL ORDER BY featured_position`,
+  );
+  return rows.map(parseSummaryRow);
+}
+
+function parseSummaryRow(row: TopicSummaryRow): TopicSummary {
+  return { ...row, isTheme: row.isTheme === 1 };
+}

@@ -1,0 +1,70 @@
+import { deburr } from 'es-toolkit/string';
+
+/** Shorter names, such as "No" and "So", would show a topic card while a longer word is being typed. */
+const MIN_QUERY_KEY_LENGTH = 3;
+const MAX_QUERY_WORD_COUNT = 14;
+
+/** Words that can precede a topic name: "what does the Bible say about", "how to deal with", "I feel". */
+const LEADING_STOP_WORDS = new Set(
+  splitWords(`
+    a about am an are be being best bible biblical can concerning cope coping deal dealing did do does feel feeling
+    find finding for get god handle handling have having help how i im in is jesus me more my need of on overcome
+    overcoming passage passages quotes regarding said say says scripture scriptures should show so some stop teach
+    teaches the to topic verse verses very was we what whats when who with you your youre`),
+);
+
+/** Words that can follow a topic name: "Bible verses", "in the Bible". */
+const TRAILING_STOP_WORDS = new Set(
+  splitWords('according bible from in passage passages quotes scripture scriptures the to verse verses'),
+);
+
+/** Reduces a name to lowercase letters and digits, so "Self-control" and "self control" have the same key. */
+export function getTopicKey(name: string): string {
+  return splitWords(name).join('');
+}
+
+/** Formats "gods-love" from "God’s love". */
+export function getTopicSlug(title: string): string {
+  return splitWords(title).join('-');
+}
+
+/** Returns `key`, then its possible singular or plural forms. */
+export function listKeyInflections(key: string): string[] {
+  if (key.endsWith('ies')) return [key, `${key.slice(0, -3)}y`, key.slice(0, -1)];
+  if (/(s|x|ch|sh)es$/.test(key)) return [key, key.slice(0, -1), key.slice(0, -2)];
+  if (key.endsWith('ss')) return [key];
+  if (key.endsWith('s')) return [key, key.slice(0, -1)];
+  if (/[^aeiou]y$/.test(key)) return [key, `${key.slice(0, -1)}ies`];
+  return [key, `${key}s`];
+}
+
+/** Returns the keys of the topics that `query` can name, best candidate first. */
+export function listQueryKeys(query: string): string[] {
+  const words = splitWords(query);
+  const hasExcludedTerm = /(^|\s)-\w/.test(query);
+  if (hasExcludedTerm || words.length > MAX_QUERY_WORD_COUNT) return [];
+
+  const leadingCount = countLeadingMembers(words, LEADING_STOP_WORDS);
+  const trailingCount = countLeadingMembers([...words].reverse(), TRAILING_STOP_WORDS);
+  const keys: string[] = [];
+  for (let start = 0; start <= leadingCount; start++) {
+    for (let end = words.length; end >= words.length - trailingCount; end--) {
+      keys.push(words.slice(start, end).join(''));
+    }
+  }
+  return keys.filter((key) => key.length >= MIN_QUERY_KEY_LENGTH).flatMap(listKeyInflections);
+}
+
+function splitWords(text: string): string[] {
+  return (
+    deburr(text)
+      .toLowerCase()
+      .replace(/['‘’]/g, '')
+      .match(/[a-z0-9]+/g) ?? []
+  );
+}
+
+function countLeadingMembers(words: readonly string[], members: ReadonlySet<string>): number {
+  const firstOtherIndex = words.findIndex((word) => !members.has(word));
+  return firstOtherIndex === -1 ? words.length : firstOtherIndex;
+}
