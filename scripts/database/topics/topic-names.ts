@@ -49,8 +49,8 @@ export function indexThemeAliases(themes: readonly ThemeDefinition[], topics: re
     const topic = topics.find(({ title }) => title === theme.title);
     if (!topic) throw new Error(`topics has no entry for the theme "${theme.title}"`);
     for (const key of [theme.title, ...theme.aliases.split(',')].map(getTopicKey)) {
-      const otherTopic = index.get(key)?.topic ?? topic;
-      if (otherTopic !== topic) {
+      const otherTopic = index.get(key)?.topic;
+      if (otherTopic && otherTopic !== topic) {
         throw new Error(`Themes "${otherTopic.title}" and "${theme.title}" share the alias "${key}"`);
       }
       index.set(key, { topic, subtopic: null });

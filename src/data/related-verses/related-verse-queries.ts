@@ -9,7 +9,6 @@ export function useRelatedPassages(verseId: number): UseQueryResult<PassagePrevi
   return useQuery({
     queryKey: ['bible', 'related-passages', verseId],
     queryFn: () => listRelatedPassages(database, verseId),
-    staleTime: Infinity,
   });
 }
 
@@ -19,6 +18,5 @@ export function useRelatedPassageCount(verseId: number): UseQueryResult<number> 
   return useQuery({
     queryKey: ['bible', 'related-passage-count', verseId],
     queryFn: async () => (await listRelatedRanges(database, verseId)).length,
-    staleTime: Infinity,
   });
 }

@@ -16,6 +16,7 @@ import {
 } from './topic-index-store';
 import { getTopic, getTopicPage, type TopicPage } from './topic-store';
 import type { Topic, TopicItem, TopicLocation, TopicSummary } from '../../domain/topics/topic';
+import type { SqlExecutor } from '../../services/database';
 import { useServices } from '../../services/services-context';
 
 export interface TopicFilter {
@@ -25,17 +26,19 @@ export interface TopicFilter {
   letter: string | null;
 }
 
+interface TopicList {
+  /** Identifies the filter that produced `topics`. */
+  filterKey: string;
+  topics: TopicSummary[];
+}
+
 /** Keeps the previous list while the next one loads. */
-export function useTopicList({ searchText, letter }: TopicFilter): UseQueryResult<TopicSummary[]> {
+export function useTopicList(filter: TopicFilter): UseQueryResult<TopicList> {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['bible', 'topic-list', searchText, letter],
-    queryFn: () => {
-      if (searchText !== '') return searchTopics(database, searchText);
-      return letter === null ? listThemes(database) : listTopicsByLetter(database, letter);
-    },
+    queryKey: ['bible', 'topic-list', filter],
+    queryFn: async () => ({ filterKey: JSON.stringify(filter), topics: await listFilteredTopics(database, filter) }),
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
   });
 }
 
@@ -44,7 +47,6 @@ export function useFeaturedThemes(): UseQueryResult<TopicSummary[]> {
   return useQuery({
     queryKey: ['bible', 'featured-themes'],
     queryFn: () => listFeaturedThemes(database),
-    staleTime: Infinity,
   });
 }
 
@@ -55,13 +57,12 @@ export function useTopicForQuery(query: string): UseQueryResult<TopicSummary | n
     queryKey: ['bible', 'topic-for-query', query],
     queryFn: () => findTopicForQuery(database, query),
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
   });
 }
 
 export function useTopic(slug: string): UseQueryResult<Topic | null> {
   const { database } = useServices();
-  return useQuery({ queryKey: ['bible', 'topic', slug], queryFn: () => getTopic(database, slug), staleTime: Infinity });
+  return useQuery({ queryKey: ['bible', 'topic', slug], queryFn: () => getTopic(database, slug) });
 }
 
 export function useTopicItems({ slug, subtopicId }: TopicLocation): UseInfiniteQueryResult<TopicItem[]> {
@@ -72,8 +73,12 @@ export function useTopicItems({ slug, subtopicId }: TopicLocation): UseInfiniteQ
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: concatenatePages,
-    staleTime: Infinity,
   });
+}
+
+function listFilteredTopics(executor: SqlExecutor, { searchText, letter }: TopicFilter): Promise<TopicSummary[]> {
+  if (searchText !== '') return searchTopics(executor, searchText);
+  return letter === null ? listThemes(executor) : listTopicsByLetter(executor, letter);
 }
 
 function concatenatePages({ pages }: InfiniteData<TopicPage>): TopicItem[] {

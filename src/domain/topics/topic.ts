@@ -46,3 +46,8 @@ export type TopicItem = { key: string } & (
 export function buildTopicPath({ slug, subtopicId }: TopicLocation): string {
   return subtopicId === null ? `${TOPICS_PATH}/${slug}` : `${TOPICS_PATH}/${slug}?subtopicId=${subtopicId}`;
 }
+
+/** Formats "Nave’s · Care" for a subtopic that a theme takes from Nave's. Other subtopics have no source label. */
+export function formatSubtopicSource({ isTheme }: Topic, { navesHeading }: Subtopic): string | undefined {
+  return isTheme && navesHeading !== null ? `Nave’s · ${navesHeading}` : undefined;
+}

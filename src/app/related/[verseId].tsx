@@ -1,0 +1,1 @@
+export { RelatedVersesScreen as default } from '../../features/related-verses';

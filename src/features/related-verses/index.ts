@@ -1,0 +1,1 @@
+export { RelatedVersesScreen } from './related-verses-screen';
