@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { translationIdSchema } from './translation-contract';
 import { BUNDLED_TRANSLATION_ID } from './verse';
 
 export interface NumericRange {
@@ -24,10 +25,7 @@ export const settingsSchema = z.object({
   reminderShowsVerse: z.boolean().catch(true),
   reminderId: z.string().nullable().catch(null),
   onlineTranslations: z.boolean().catch(false),
-  translationId: z
-    .string()
-    .regex(/^[a-z0-9]{2,12}$/)
-    .catch(BUNDLED_TRANSLATION_ID),
+  translationId: translationIdSchema.catch(BUNDLED_TRANSLATION_ID),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -9,7 +9,6 @@ import type { NetworkMonitor } from './network-monitor';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { ShareService } from './share-service';
 import type { SpeechEngine } from './speech-engine';
-import type { SystemUi } from './system-ui';
 import type { TimePickerProps } from './time-picker';
 import type { TranslationSource } from './translation-source';
 import type { ViewCapture } from './view-capture';
@@ -27,7 +26,6 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   shareService: ShareService;
   speechEngine: SpeechEngine;
-  systemUi: SystemUi;
   TimePicker: ComponentType<TimePickerProps>;
   translationSource: TranslationSource;
   viewCapture: ViewCapture;

@@ -1,0 +1,2 @@
+export const FAKE_TRANSLATIONS_PORT = 8787;
+export const EXPORTED_PREVIEW_PORT = 8788;

@@ -1,0 +1,3 @@
+export function listStorageKeys(prefix: string): string[] {
+  return Object.keys(localStorage).filter((key) => key.startsWith(prefix));
+}

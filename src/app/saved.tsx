@@ -1,0 +1,1 @@
+export { SavedVersesScreen as default } from '../features/favorites';

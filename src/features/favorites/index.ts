@@ -1,0 +1,1 @@
+export { SavedVersesScreen } from './saved-verses-screen';

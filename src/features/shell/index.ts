@@ -1,0 +1,3 @@
+export { RootLayout } from './root-layout';
+export { StartupGate, type StartupProps } from './startup-gate';
+export { TabLayout } from './tab-layout';

@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { RecoveryBoundary } from './recovery-boundary';
+import { OverlayHost } from '../../ui/overlay-host';
+import { useAppColorScheme } from '../../ui/theme';
+import { COLORS, type ColorScheme } from '../../ui/tokens';
+
+const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.light.background } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
+};
+
+function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
+  return <RecoveryBoundary hasBackButton>{children}</RecoveryBoundary>;
+}
+
+export function RootLayout(): ReactElement {
+  const colorScheme = useAppColorScheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+      <OverlayHost>
+        {/* No screen uses a native modal presentation: on iOS it would cover sheets, dialogs and toasts. */}
+        <Stack
+          screenLayout={renderScreenBoundary}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        />
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls the latest `listener` when the app resumes ("active") or leaves the foreground. */
+export function useAppStateChange(listener: (status: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => handleChange(status));
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { IconBadge } from './icon-badge';
+import type { TextVariant } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends TouchableProps {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  value?: string;
+  /** Drawn in an `IconBadge`. */
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Replaces the chevron. Pass null for none. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  /** Removes the horizontal padding, for a row that is not inside a `ListGroup`. */
+  isFlush?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'body',
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing = <Icon icon={ChevronRight} color="textMuted" size={18} />,
+  isDestructive = false,
+  isFlush = false,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  return (
+    <Touchable style={[styles.row, !isFlush && styles.padded, style]} {...touchableProps}>
+      {leading}
+      {icon && <IconBadge icon={icon} isDestructive={isDestructive} />}
+      <View style={styles.labels}>
+        <View style={styles.titles}>
+          <AppText variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+        </View>
+        {value !== undefined && (
+          <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  padded: { paddingHorizontal: 16 },
+  labels: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text';
+import { MIN_TOUCH_SIZE } from './tokens';
+
+interface SectionHeaderProps {
+  title: string;
+  /** A `TextButton` or a caption. */
+  trailing?: ReactNode;
+}
+
+/** A section label. It includes the space above and below it. */
+export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="sectionLabel" style={styles.title}>
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 10 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,142 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Overlay, type Backdrop } from './overlay';
+import { createStylesHook } from './theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from './tokens';
+import { Touchable } from './touchable';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** The parent unmounts the sheet in response. */
+  onClose: () => void;
+  backdrop?: Backdrop;
+  /** Shown before the title. */
+  headerLeading?: ReactNode;
+  /** The limit on the sheet's height, as a fraction of the window. Taller content scrolls. */
+  maxHeightFraction?: number;
+  /** Keeps the sheet at its maximum height whatever its content. */
+  hasFixedHeight?: boolean;
+  onHeightChange?: (height: number) => void;
+}
+
+const HANDLE_HEIGHT = 16;
+const ANIMATION_CONFIG = { duration: 260 };
+// A horizontal drag belongs to a slider inside the sheet, so the sheet's pan starts only on vertical movement.
+const PAN_THRESHOLD: [number, number] = [-8, 8];
+
+/** A bottom sheet that is open while it is mounted. Text entry belongs in a dialog or a screen. */
+export function Sheet({
+  title,
+  onClose,
+  backdrop = 'dimmed',
+  headerLeading,
+  maxHeightFraction = 0.86,
+  hasFixedHeight = false,
+  onHeightChange,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * maxHeightFraction;
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Overlay label={title} backdrop={backdrop} onClose={onClose}>
+      <View style={styles.column}>
+        <BottomSheet
+          // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          enableDynamicSizing={!hasFixedHeight}
+          snapPoints={hasFixedHeight ? [maxHeight] : undefined}
+          maxDynamicContentSize={maxHeight}
+          activeOffsetY={PAN_THRESHOLD}
+          failOffsetX={PAN_THRESHOLD}
+          enablePanDownToClose
+          onClose={onClose}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
+            onContentSizeChange={(_width: number, height: number) =>
+              onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
+            }
+          >
+            <View>
+              <View style={styles.header}>
+                {headerLeading}
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.5}
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
+                  <View style={styles.closeCircle}>
+                    <Icon icon={X} size={17} />
+                  </View>
+                </Touchable>
+              </View>
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.sheet,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 8 },
+  handleIndicator: { width: 38, height: 5, borderRadius: RADII.pill, backgroundColor: colors.controlTrack },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 8,
+    paddingLeft: 12,
+    paddingRight: 6,
+    paddingVertical: 4,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1 },
+  closeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 6 },
+  closeCircle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+}));

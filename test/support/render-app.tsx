@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
+
+import { advanceTime } from './interactions';
+import { openInstrumentedDatabase } from './test-database';
+import { createTestServices, type TestServices } from './test-services';
+import { StartupGate, type StartupProps } from '../../src/features/shell';
+
+interface RenderAppOptions {
+  initialUrl?: string;
+  services?: TestServices;
+  /** A local date and time. */
+  now?: string;
+}
+
+const DEFAULT_NOW = '2027-01-09T09:41:00';
+
+/** Starts the app's real routes through its real startup sequence. */
+export async function renderStartup(
+  startupProps: Pick<StartupProps, 'createServices'> & Partial<StartupProps>,
+  { initialUrl = '/', now = DEFAULT_NOW }: Omit<RenderAppOptions, 'services'> = {},
+) {
+  const defaultProps = {
+    archiveUserDatabase: jest.fn(),
+    systemUi: { setAppearance: jest.fn(), setRootBackgroundColor: jest.fn(), hideSplashScreen: jest.fn() },
+  };
+  function Wrapper({ children }: PropsWithChildren) {
+    return (
+      <StartupGate {...defaultProps} {...startupProps}>
+        {children}
+      </StartupGate>
+    );
+  }
+  jest.useFakeTimers({ now: new Date(now) });
+  renderRouter('./src/app', { initialUrl, wrapper: Wrapper });
+  await advanceTime();
+}
+
+export async function renderApp({ services, ...options }: RenderAppOptions = {}) {
+  const appServices = services ?? (await createTestServices());
+  await renderStartup({ createServices: async () => appServices }, options);
+  return appServices;
+}
+
+/** Stops the app and starts it again on the same storage. A user database file gets a new connection. */
+export async function restartApp(services: TestServices, options: Omit<RenderAppOptions, 'services'> = {}) {
+  screen.unmount();
+  await advanceTime();
+  if (services.userDatabasePath === undefined) return renderApp({ ...options, services });
+  await services.database.closeConnection();
+  return renderApp({ ...options, services: { ...services, ...openInstrumentedDatabase(services.userDatabasePath) } });
+}

@@ -1,0 +1,32 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import failOnConsole from 'jest-fail-on-console';
+
+// Jest loads the CommonJS build of ReanimatedSwipeable, whose callbacks the worklets plugin does not recognize.
+// Metro loads its source, so this message never appears on a phone.
+failOnConsole({ silenceMessage: (message) => message.includes('are worklets and some are not') });
+Error.stackTraceLimit = 12;
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+
+// expo-router's testing library installs this mock, which lacks useReducedMotion and isSharedValue.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+  isSharedValue: () => false,
+}));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// FlashList 2.0.2 ships a jestSetup that refers to a removed export, so only its measurements are mocked.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
