@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useContentPadding } from '../../ui/screen-scroll-view';
 import { SearchField } from '../../ui/search-field';
+import { SCREEN_MARGIN } from '../../ui/tokens';
 
 const MAX_SEARCH_TEXT_LENGTH = 100;
 
