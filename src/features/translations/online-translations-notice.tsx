@@ -20,7 +20,7 @@ export function OnlineTranslationsNotice({ onlineTranslations }: OnlineTranslati
     .with({ status: 'disabled' }, () => (
       <Banner
         icon={Languages}
-        message="More translations are available online. Chapters download as you open them."
+        message="More translations are available online."
         action={{ label: 'Turn on', onPress: () => updateSettings({ onlineTranslations: true }) }}
       />
     ))

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTranslationReference, type TranslationPassage } from '../../domain/translation-passage';
+import {
+  formatTranslationReference,
+  listChapterRequests,
+  type TranslationPassage,
+} from '../../domain/translation-passage';
 import { formatTranslationLabel } from '../../domain/verse';
+import { decodeVerseId } from '../../domain/verse-id';
 import { getTranslationVerseId } from '../../domain/versification';
 import { AppText } from '../../ui/app-text';
 import { FONTS } from '../../ui/tokens';
@@ -20,6 +25,12 @@ export function PassageText({ passage: { translationId, verses }, verseIds }: Pa
   const presentVerseIds = verses.map(({ id }) => id);
   const omittedVerseIds = verseIds.filter((id) => !presentVerseIds.includes(id));
   const renumberedVerseIds = presentVerseIds.filter((id) => getTranslationVerseId(translationId, id) !== id);
+  const spansChapters = listChapterRequests(translationId, verseIds).length > 1;
+
+  function formatVerseNumber(verseId: number): string {
+    const { chapter, verse } = decodeVerseId(getTranslationVerseId(translationId, verseId));
+    return spansChapters ? `${chapter}:${verse}` : `${verse}`;
+  }
 
   return (
     <View style={styles.passage}>
@@ -27,7 +38,7 @@ export function PassageText({ passage: { translationId, verses }, verseIds }: Pa
         <AppText key={verse.id} variant="verse" selectable>
           {verseIds.length > 1 && (
             <AppText variant="verse" color="verseNumber" style={styles.verseNumber}>
-              {`${verse.verseNumber}  `}
+              {`${formatVerseNumber(verse.id)}  `}
             </AppText>
           )}
           <VerseSpans verse={verse} />
@@ -49,5 +60,5 @@ export function PassageText({ passage: { translationId, verses }, verseIds }: Pa
 
 const styles = StyleSheet.create({
   passage: { gap: 8 },
-  verseNumber: { fontFamily: FONTS.sansSemiBold, fontSize: 12 },
+  verseNumber: { fontFamily: FONTS.serifSemiBold, fontSize: 14 },
 });
