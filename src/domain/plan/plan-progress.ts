@@ -7,6 +7,8 @@ export interface PlanProgress {
   donePassages: readonly PassageKey[];
 }
 
+export type DayStatus = 'complete' | 'current' | 'incomplete';
+
 export function isPassageDone(progress: PlanProgress, { day, passageIndex }: PassageKey): boolean {
   return progress.donePassages.some((key) => key.day === day && key.passageIndex === passageIndex);
 }
@@ -23,9 +25,19 @@ export function countCompleteDays(progress: PlanProgress): number {
   return PLAN_DAYS.filter((planDay) => isDayComplete(progress, planDay)).length;
 }
 
+/** Formats "8/30". */
+export function formatPlanProgress(progress: PlanProgress): string {
+  return `${countCompleteDays(progress)}/${PLAN_DAYS.length}`;
+}
+
 /** Returns the lowest incomplete day, or undefined when the plan is complete. */
 export function findCurrentDay(progress: PlanProgress): PlanDay | undefined {
   return PLAN_DAYS.find((planDay) => !isDayComplete(progress, planDay));
+}
+
+export function getDayStatus(progress: PlanProgress, planDay: PlanDay): DayStatus {
+  if (isDayComplete(progress, planDay)) return 'complete';
+  return findCurrentDay(progress)?.day === planDay.day ? 'current' : 'incomplete';
 }
 
 /** Returns the first unread passage of `planDay` after `passageIndex`, or else the first one before it. */

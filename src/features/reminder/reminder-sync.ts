@@ -1,23 +1,46 @@
 import { Mutex } from 'async-mutex';
 
+import { readSettings, writeSettings } from '../../data/settings/settings-store';
 import type { Reminder } from '../../domain/reminder/reminder';
+import { buildReminders } from '../../domain/reminder/reminder-schedule';
+import type { KeyValueStore } from '../../services/key-value-store';
 import type { ReminderScheduler } from '../../services/reminder-scheduler';
 
 // The device has one list of pending notifications. Interleaved updates would leave reminders from both of them.
 const schedulerMutex = new Mutex();
 
-/** Makes `reminders` the only pending reminders. Calls run in order, so the last call determines the result. */
-export function replaceReminders(scheduler: ReminderScheduler, reminders: readonly Reminder[]): Promise<void> {
-  return schedulerMutex.runExclusive(async () => {
-    const pendingIds = await scheduler.listReminderIds();
-    const obsoleteIds = pendingIds.filter((pendingId) => !reminders.some(({ id }) => id === pendingId));
-    for (const obsoleteId of obsoleteIds) await scheduler.cancelReminder(obsoleteId);
+interface ReminderSyncResult {
+  /** True when the reminder was enabled without permission, and is now disabled. */
+  wasPermissionMissing: boolean;
+}
 
-    // A pending id is scheduled again, because Android stores an absolute time, which a time zone change invalidates.
-    for (const reminder of reminders) await scheduler.scheduleReminder(reminder);
+/** Makes the pending reminders match the stored settings. Calls run in order, and each reads the latest settings. */
+export function syncReminders(scheduler: ReminderScheduler, store: KeyValueStore): Promise<ReminderSyncResult> {
+  return schedulerMutex.runExclusive(async () => {
+    const wasPermissionMissing = readSettings(store).reminderEnabled && !(await scheduler.hasPermission());
+    if (wasPermissionMissing) writeSettings(store, { reminderEnabled: false });
+
+    const settings = readSettings(store);
+    const reminders = buildReminders(settings, new Date());
+    await replaceReminders(scheduler, reminders);
+
+    const reminderId = reminders[0]?.id ?? null;
+    if (reminderId !== settings.reminderId) writeSettings(store, { reminderId });
+    return { wasPermissionMissing };
   });
 }
 
+/** Resolves after every earlier `syncReminders` call has finished and no reminder is pending. */
 export function cancelAllReminders(scheduler: ReminderScheduler): Promise<void> {
-  return replaceReminders(scheduler, []);
+  return schedulerMutex.runExclusive(() => replaceReminders(scheduler, []));
+}
+
+async function replaceReminders(scheduler: ReminderScheduler, reminders: readonly Reminder[]): Promise<void> {
+  // The system's list stays correct when the app is terminated during an update. A stored list of ids would not.
+  const pendingIds = await scheduler.listReminderIds();
+  const obsoleteIds = pendingIds.filter((pendingId) => !reminders.some(({ id }) => id === pendingId));
+  for (const obsoleteId of obsoleteIds) await scheduler.cancelReminder(obsoleteId);
+
+  // A pending id is scheduled again, because Android stores an absolute time, which a time zone change invalidates.
+  for (const reminder of reminders) await scheduler.scheduleReminder(reminder);
 }

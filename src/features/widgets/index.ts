@@ -1,1 +1,2 @@
+export { useWidgetSync } from './use-widget-sync';
 export { resetWidgets } from './widget-sync';
