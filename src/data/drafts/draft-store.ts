@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import type { Draft } from '../../domain/notes/draft';
+import { isBlank } from '../../domain/notes/note';
+import type { KeyValueStore } from '../../services/key-value-store';
+import { readStoredValue, writeStoredValue, type StoredValue } from '../stored-value';
+
+// Drafts use the key-value store because its writes are synchronous: a keystroke is stored before its handler returns.
+
+const STORAGE_KEY_PREFIX = 'draft.';
+
+const draftSchema = z.object({ text: z.string(), baseText: z.string() }).nullable().catch(null);
+
+export function buildNoteDraftKey(verseId: number): string {
+  return `note.${verseId}`;
+}
+
+export function buildJournalEntryDraftKey(date: string): string {
+  return `journal-entry.${date}`;
+}
+
+export function getStoredDraft(draftKey: string): StoredValue<Draft | null> {
+  return { key: STORAGE_KEY_PREFIX + draftKey, schema: draftSchema };
+}
+
+export function readDraft(store: KeyValueStore, draftKey: string): Draft | null {
+  return readStoredValue(store, getStoredDraft(draftKey));
+}
+
+/** A blank or unedited `draft` has nothing to recover, so it deletes the stored draft. */
+export function writeDraft(store: KeyValueStore, draftKey: string, draft: Draft): void {
+  if (isBlank(draft.text) || draft.text === draft.baseText) deleteDraft(store, draftKey);
+  else writeStoredValue(store, getStoredDraft(draftKey), draft);
+}
+
+export function deleteDraft(store: KeyValueStore, draftKey: string): void {
+  store.deleteKey(getStoredDraft(draftKey).key);
+}
+
+export function listDraftKeys(store: KeyValueStore): string[] {
+  return store
+    .listKeys()
+    .filter((key) => key.startsWith(STORAGE_KEY_PREFIX))
+    .map((key) => key.slice(STORAGE_KEY_PREFIX.length))
+    .sort();
+}

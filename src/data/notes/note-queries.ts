@@ -1,0 +1,51 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import { countNotes, getNote, listNoteVerseIds, restoreNote, saveNote } from './note-store';
+import type { Note } from '../../domain/notes/note';
+import type { VerseRange } from '../../domain/verse-id';
+import { useServices } from '../../services/services-context';
+
+export function useNote(verseId: number): UseQueryResult<Note | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['notes', 'verse', verseId],
+    queryFn: () => getNote(database, verseId),
+    meta: { readTables: ['notes'] },
+  });
+}
+
+export function useNoteVerseIds(range: VerseRange): UseQueryResult<number[]> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['notes', 'range', range],
+    queryFn: () => listNoteVerseIds(database, range),
+    meta: { readTables: ['notes'] },
+  });
+}
+
+export function useNoteCount(): UseQueryResult<number> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['notes', 'count'],
+    queryFn: () => countNotes(database),
+    meta: { readTables: ['notes'] },
+  });
+}
+
+/** The mutation takes the note's text. The caller shows a failure. */
+export function useSaveNote(verseId: number): UseMutationResult<void, Error, string> {
+  const { database } = useServices();
+  return useMutation({
+    mutationFn: (text) => saveNote(database, { verseId, text, savedAt: Date.now() }),
+    meta: { writtenTables: ['notes'], failureSummary: null },
+  });
+}
+
+/** The caller shows a failure. */
+export function useRestoreNote(): UseMutationResult<void, Error, Note> {
+  const { database } = useServices();
+  return useMutation({
+    mutationFn: (deletedNote) => restoreNote(database, deletedNote),
+    meta: { writtenTables: ['notes'], failureSummary: null },
+  });
+}

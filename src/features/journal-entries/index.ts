@@ -1,0 +1,1 @@
+export { TodayEntryRow } from './today-entry-row';
