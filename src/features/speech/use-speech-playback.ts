@@ -77,3 +77,8 @@ export function useSpeechPlayback(verses: readonly SpokenVerse[]): SpeechPlaybac
 
   return { status, currentVerseId, hasNextVerse, ...commands };
 }
+
+function getStatus(snapshot: SnapshotFrom<typeof speechMachine>): SpeechStatus {
+  if (snapshot.matches('playing')) return 'playing';
+  return snapshot.matches('paused') ? 'paused' : 'idle';
+}
