@@ -1,0 +1,1 @@
+export { StudyCardScreen as default } from '../features/study-card';

@@ -1,0 +1,1 @@
+export { StudyCardScreen } from './study-card-screen';

@@ -1,0 +1,5 @@
+import { PixelRatio } from 'react-native';
+
+export function convertPixelsToPoints(pixels: number): number {
+  return pixels / PixelRatio.get();
+}
