@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { DayGrid } from './day-grid';
@@ -16,7 +16,7 @@ import { ListGroup } from '../../ui/list-group';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { useContentPadding } from '../../ui/screen-scroll-view';
+import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { ScreenTitle } from '../../ui/screen-title';
 import { SectionHeader } from '../../ui/section-header';
 
@@ -25,7 +25,6 @@ const parametersSchema = z.object({ day: z.coerce.number().int() });
 export function PlanDayScreen(): ReactElement {
   const parameters = parametersSchema.safeParse(useLocalSearchParams());
   const { data: progress } = usePlanProgress();
-  const contentPadding = useContentPadding();
   const scrollViewRef = useRef<ScrollView>(null);
 
   const planDay = parameters.success ? findPlanDay(parameters.data.day) : undefined;
@@ -41,7 +40,7 @@ export function PlanDayScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="30-day plan" />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={contentPadding}>
+      <ScreenScrollView ref={scrollViewRef}>
         <ScreenTitle overline={`Day ${planDay.day} · ${summary}`} title={planDay.title} />
         {progress && (
           <>
@@ -65,7 +64,7 @@ export function PlanDayScreen(): ReactElement {
             )}
           </>
         )}
-      </ScrollView>
+      </ScreenScrollView>
     </Screen>
   );
 }

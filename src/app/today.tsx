@@ -1,0 +1,1 @@
+export { DailyVerseScreen as default } from '../features/journal';

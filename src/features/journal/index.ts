@@ -1,0 +1,2 @@
+export { DailyVerseScreen } from './daily-verse-screen';
+export { JournalScreen } from './journal-screen';
