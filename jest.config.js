@@ -29,7 +29,7 @@ function createPhoneProject(platform, otherPlatform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createNodeProject('node', ['domain', 'data', 'scripts', 'services']),
+    createNodeProject('node', ['domain', 'data', 'scripts', 'services', 'ui']),
     createNodeProject('server', ['server']),
     createPhoneProject('ios', 'android'),
     createPhoneProject('android', 'ios'),

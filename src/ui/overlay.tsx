@@ -8,8 +8,8 @@ import { useModalRegistration } from './overlay-host';
 import { useColors } from './theme';
 import { TRANSITION_DURATION_MS } from './tokens';
 
-/** `none` leaves the screen behind interactive. The other values block it, and close the overlay on a tap. */
-export type Backdrop = 'dimmed' | 'transparent' | 'none';
+/** `none` leaves the screen behind interactive. The others block it, and all but `static` close the overlay on a tap. */
+export type Backdrop = 'dimmed' | 'static' | 'transparent' | 'none';
 
 interface OverlayProps extends PropsWithChildren {
   /** The accessibility label. */
@@ -59,8 +59,8 @@ export function Overlay({ label, backdrop, onClose, children }: OverlayProps): R
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, backdrop === 'dimmed' && { backgroundColor: colors.backdrop }]}
+            onPress={backdrop === 'static' ? undefined : onClose}
+            style={[StyleSheet.absoluteFill, backdrop !== 'transparent' && { backgroundColor: colors.backdrop }]}
           />
         )}
         {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,11 @@ export function useContentPadding(): ViewStyle {
   return { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + 24 };
 }
 
-export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
+interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScreenScrollViewProps): ReactElement {
   const contentPadding = useContentPadding();
   return (
     <ScrollView

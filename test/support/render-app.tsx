@@ -35,6 +35,7 @@ export async function renderStartup(
   jest.useFakeTimers({ now: new Date(now) });
   renderRouter('./src/app', { initialUrl, wrapper: Wrapper });
   await advanceTime();
+  return defaultProps;
 }
 
 export async function renderApp({ services, ...options }: RenderAppOptions = {}) {
@@ -43,11 +44,15 @@ export async function renderApp({ services, ...options }: RenderAppOptions = {})
   return appServices;
 }
 
-/** Stops the app and starts it again on the same storage. A user database file gets a new connection. */
+/** Stops the app, which closes its connection, and starts it again on the same storage. */
 export async function restartApp(services: TestServices, options: Omit<RenderAppOptions, 'services'> = {}) {
+  const userDatabasePath = services.userDatabasePath ?? createUserDatabasePath();
+  if (services.userDatabasePath === undefined)
+    await services.database.executeStatement('VACUUM main INTO ?', [userDatabasePath]);
   screen.unmount();
   await advanceTime();
-  if (services.userDatabasePath === undefined) return renderApp({ ...options, services });
-  await services.database.closeConnection();
-  return renderApp({ ...options, services: { ...services, ...openInstrumentedDatabase(services.userDatabasePath) } });
+  return renderApp({
+    ...options,
+    services: { ...services, userDatabasePath, ...openInstrumentedDatabase(userDatabasePath) },
+  });
 }

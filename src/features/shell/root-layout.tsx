@@ -6,6 +6,8 @@ import { RecoveryBoundary } from './recovery-boundary';
 import { OverlayHost } from '../../ui/overlay-host';
 import { useAppColorScheme } from '../../ui/theme';
 import { COLORS, type ColorScheme } from '../../ui/tokens';
+import { useReminderSync } from '../reminder';
+import { useWidgetSync } from '../widgets';
 
 const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.light.background } },
@@ -14,6 +16,13 @@ const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
 
 function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
   return <RecoveryBoundary hasBackButton>{children}</RecoveryBoundary>;
+}
+
+/** A separate component, so that its state changes do not re-render the navigator. */
+function DeviceSync(): null {
+  useReminderSync();
+  useWidgetSync();
+  return null;
 }
 
 export function RootLayout(): ReactElement {
@@ -28,6 +37,7 @@ export function RootLayout(): ReactElement {
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         />
       </OverlayHost>
+      <DeviceSync />
     </ThemeProvider>
   );
 }
