@@ -14,6 +14,9 @@ import type { SqlExecutor } from '../../services/database';
 /** The select list of a `VerseRow`, for a statement that joins `verses` without an alias. */
 export const VERSE_COLUMNS = 'verses.id AS id, verses.text AS text, verses.italic_ranges AS italicRanges';
 
+const CHAPTER_VERSE_COLUMNS = `${VERSE_COLUMNS}, verse AS verseNumber, poetry_line_offsets AS poetryLineOffsets,
+  starts_paragraph AS startsParagraph, heading`;
+
 export interface VerseRow {
   id: number;
   text: string;
@@ -34,16 +37,11 @@ export function parseVerseRow({ id, text, italicRanges }: VerseRow): Verse {
 /** Returns the bundled chapter, with an empty entry for each omitted verse. Rejects when the chapter does not exist. */
 export async function getChapter(executor: SqlExecutor, { bookId, chapter }: ChapterLocation): Promise<Chapter> {
   const range = getChapterRange({ bookId, chapter });
-  const rows = await executor.selectRows<ChapterVerseRow>(
-    `SELECT ${VERSE_COLUMNS}, verse AS verseNumber, poetry_line_offsets AS poetryLineOffsets,
-       starts_paragraph AS startsParagraph, heading
-     FROM verses WHERE id BETWEEN ? AND ?`,
-    [range.startVerseId, range.endVerseId],
-  );
-  if (rows.length === 0) throw createMissingChapterError({ bookId, chapter });
+  const [presentVerses = []] = await listChapterVersesInRanges(executor, [range]);
+  if (presentVerses.length === 0) throw createMissingChapterError({ bookId, chapter });
 
   const omittedVerses = OMITTED_VERSE_IDS.filter((verseId) => containsVerse(range, verseId)).map(createOmittedVerse);
-  const verses = [...rows.map(parseChapterVerseRow), ...omittedVerses].sort((left, right) => left.id - right.id);
+  const verses = [...presentVerses, ...omittedVerses].sort((left, right) => left.id - right.id);
   const psalmTitle = bookId === PSALMS_BOOK_ID ? await getPsalmTitle(executor, chapter) : null;
   return { translationId: BUNDLED_TRANSLATION_ID, bookId, chapter, psalmTitle, verses };
 }
@@ -61,17 +59,35 @@ export async function listVerses(executor: SqlExecutor, verseIds: readonly numbe
 
 /** Returns one list for each of `ranges`, in canonical order. The list is empty when its range holds no verse. */
 export async function listVersesInRanges(executor: SqlExecutor, ranges: readonly VerseRange[]): Promise<Verse[][]> {
+  const rowLists = await selectRowsInRanges<VerseRow>(executor, VERSE_COLUMNS, ranges);
+  return rowLists.map((rows) => rows.map(parseVerseRow));
+}
+
+/** Like `listVersesInRanges`, with the layout of each verse. */
+export async function listChapterVersesInRanges(
+  executor: SqlExecutor,
+  ranges: readonly VerseRange[],
+): Promise<ChapterVerse[][]> {
+  const rowLists = await selectRowsInRanges<ChapterVerseRow>(executor, CHAPTER_VERSE_COLUMNS, ranges);
+  return rowLists.map((rows) => rows.map(parseChapterVerseRow));
+}
+
+async function selectRowsInRanges<Row>(
+  executor: SqlExecutor,
+  columns: string,
+  ranges: readonly VerseRange[],
+): Promise<Row[][]> {
   // CROSS JOIN fixes the join order, so each range is one primary key scan.
-  const rows = await executor.selectRows<VerseRow & { rangeIndex: number }>(
-    `SELECT requested.key AS rangeIndex, ${VERSE_COLUMNS}
+  const rows = await executor.selectRows<Row & { rangeIndex: number }>(
+    `SELECT requested.key AS rangeIndex, ${columns}
      FROM json_each(?) AS requested
      CROSS JOIN verses ON verses.id BETWEEN requested.value ->> 'startVerseId' AND requested.value ->> 'endVerseId'
      ORDER BY verses.id`,
     [JSON.stringify(ranges.map(({ startVerseId, endVerseId }) => ({ startVerseId, endVerseId })))],
   );
-  const verseLists = ranges.map((): Verse[] => []);
-  for (const row of rows) verseLists[row.rangeIndex]?.push(parseVerseRow(row));
-  return verseLists;
+  const rowLists = ranges.map((): Row[] => []);
+  for (const row of rows) rowLists[row.rangeIndex]?.push(row);
+  return rowLists;
 }
 
 /** Rejects when the chapter does not exist. */

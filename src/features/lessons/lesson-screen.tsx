@@ -1,0 +1,109 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { HandoutSheet } from './handout-sheet';
+import { buildAddPassagesPath, lessonParametersSchema } from './lesson-routes';
+import { LessonTitleDialog } from './lesson-title-dialog';
+import { PassageList } from './passage-list';
+import { useDeleteLesson, useLesson, useLessonChange, useRestoreLesson } from '../../data/lessons/lesson-queries';
+import { updateLessonTitle } from '../../data/lessons/lesson-store';
+import type { Lesson } from '../../domain/lessons/lesson';
+import { BottomBar } from '../../ui/bottom-bar';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
+import { navigateBack } from '../../ui/navigate-back';
+import { NotFoundScreen } from '../../ui/not-found-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { Sheet } from '../../ui/sheet';
+import { useShowToast } from '../../ui/toast';
+
+export function LessonScreen(): ReactElement {
+  const { lessonId } = lessonParametersSchema.parse(useLocalSearchParams());
+  const { data: lesson } = useLesson(lessonId);
+  const renaming = useLessonChange(updateLessonTitle);
+  const deletion = useDeleteLesson();
+  const { mutate: restoreLesson } = useRestoreLesson();
+  const showToast = useShowToast();
+  const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'handout' | null>(null);
+
+  function closeOverlay(): void {
+    setOpenOverlay(null);
+  }
+
+  function deleteWithUndo(deletedLesson: Lesson): void {
+    closeOverlay();
+    deletion.mutate(deletedLesson.id, {
+      onSuccess: () => {
+        navigateBack();
+        showToast({
+          message: `Deleted “${deletedLesson.title}”`,
+          action: { label: 'Undo', onPress: () => restoreLesson(deletedLesson) },
+        });
+      },
+    });
+  }
+
+  if (lesson === null && deletion.isIdle) return <NotFoundScreen message="This lesson may have been deleted." />;
+  if (!lesson) {
+    return (
+      <Screen>
+        <ScreenHeader />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        trailing={<IconButton icon={Ellipsis} label="Lesson options" onPress={() => setOpenOverlay('options')} />}
+      />
+      <PassageList lesson={lesson} />
+      <BottomBar>
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add passage"
+          onPress={() => router.push(buildAddPassagesPath(lessonId))}
+        />
+        <Button
+          icon={Share}
+          label="Handout"
+          disabled={lesson.passages.length === 0}
+          onPress={() => setOpenOverlay('handout')}
+        />
+      </BottomBar>
+      {openOverlay === 'options' && (
+        <Sheet title={lesson.title} onClose={closeOverlay}>
+          <ListGroup>
+            <ListRow icon={PenLine} title="Rename" trailing={null} onPress={() => setOpenOverlay('rename')} />
+            <ListRow
+              icon={Trash}
+              title="Delete lesson"
+              isDestructive
+              trailing={null}
+              onPress={() => deleteWithUndo(lesson)}
+            />
+          </ListGroup>
+        </Sheet>
+      )}
+      {openOverlay === 'rename' && (
+        <LessonTitleDialog
+          heading="Rename lesson"
+          submitLabel="Save"
+          initialTitle={lesson.title}
+          isSaving={renaming.isPending}
+          onSubmit={(title) => renaming.mutate({ lessonId, value: title }, { onSuccess: closeOverlay })}
+          onCancel={closeOverlay}
+        />
+      )}
+      {openOverlay === 'handout' && <HandoutSheet lesson={lesson} onClose={closeOverlay} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { buildCommentPath } from './lesson-routes';
+import { DRAG_DELAY_MS, PassageCard } from './passage-card';
+import { PassageOptionsSheet } from './passage-options-sheet';
+import { useLessonChange } from '../../data/lessons/lesson-queries';
+import type { PassageWithPreview } from '../../data/lessons/lesson-text-store';
+import { deletePassage, movePassage, restorePassage, type PassagePosition } from '../../data/lessons/passage-store';
+import { formatCount } from '../../domain/count-format';
+import { reorderPassages, type Lesson } from '../../domain/lessons/lesson';
+import { formatRangeReference } from '../../domain/reference-format';
+import { EmptyState } from '../../ui/empty-state';
+import { useContentPadding } from '../../ui/screen-scroll-view';
+import { ScreenTitle } from '../../ui/screen-title';
+import type { LabeledAction } from '../../ui/text-button';
+import { useShowToast } from '../../ui/toast';
+
+/** The list's pan starts just after the handle's long press, so it never competes with scrolling or the back swipe. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+export function PassageList({ lesson }: { lesson: Lesson<PassageWithPreview> }): ReactElement {
+  const lessonId = lesson.id;
+  const movement = useLessonChange(movePassage);
+  const removal = useLessonChange(deletePassage);
+  const restoration = useLessonChange(restorePassage);
+  const showToast = useShowToast();
+  const contentPadding = useContentPadding();
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+  const [selection, setSelection] = useState<PassagePosition | null>(null);
+
+  // A dropped card stays at its new index while the move is being stored.
+  const pendingMove = movement.isPending ? movement.variables.value : null;
+  const passages = pendingMove
+    ? reorderPassages(lesson.passages, pendingMove.passage.id, pendingMove.index)
+    : lesson.passages;
+
+  function moveToPosition(position: PassagePosition): void {
+    setSelection(null);
+    movement.mutate({ lessonId, value: position });
+  }
+
+  function removeWithUndo(position: PassagePosition): void {
+    setSelection(null);
+    const undoAction: LabeledAction = {
+      label: 'Undo',
+      onPress: () => restoration.mutate({ lessonId, value: position }),
+    };
+    removal.mutate(
+      { lessonId, value: position.passage.id },
+      {
+        onSuccess: () =>
+          showToast({ message: `Removed ${formatRangeReference(position.passage)}`, action: undoAction }),
+      },
+    );
+  }
+
+  return (
+    <>
+      <ReorderableList
+        data={passages}
+        keyExtractor={(passage) => passage.id}
+        renderItem={({ item: passage, index }) => (
+          <PassageCard
+            passage={passage}
+            onOptionsPress={() => setSelection({ passage, index })}
+            onCommentPress={() => router.push(buildCommentPath(lessonId, passage.id))}
+          />
+        )}
+        onReorder={({ from, to }) => {
+          const passage = passages[from];
+          if (passage) moveToPosition({ passage, index: to });
+        }}
+        panGesture={panGesture}
+        initialNumToRender={5}
+        ListHeaderComponent={
+          <ScreenTitle overline={`Lesson · ${formatCount(passages.length, 'passage')}`} title={lesson.title} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListPlus}
+            title="No passages yet"
+            message="Type references with Add passage, or add verses as you search, read or explore a topic."
+          />
+        }
+        contentContainerStyle={[contentPadding, styles.content]}
+      />
+      {selection && (
+        <PassageOptionsSheet
+          {...selection}
+          passageCount={passages.length}
+          onMove={(index) => moveToPosition({ ...selection, index })}
+          onRemove={() => removeWithUndo(selection)}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
