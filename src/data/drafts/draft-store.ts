@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Draft } from '../../domain/notes/draft';
+import { mergeTexts } from '../../domain/notes/merge-texts';
 import { isBlank } from '../../domain/notes/note';
 import type { KeyValueStore } from '../../services/key-value-store';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../stored-value';
@@ -31,6 +32,12 @@ export function readDraft(store: KeyValueStore, draftKey: string): Draft | null 
 export function writeDraft(store: KeyValueStore, draftKey: string, draft: Draft): void {
   if (isBlank(draft.text) || draft.text === draft.baseText) deleteDraft(store, draftKey);
   else writeStoredValue(store, getStoredDraft(draftKey), draft);
+}
+
+/** Writes `draft`, and keeps the text of any draft that `draftKey` already has. */
+export function mergeDraft(store: KeyValueStore, draftKey: string, draft: Draft): void {
+  const currentText = readDraft(store, draftKey)?.text ?? '';
+  writeDraft(store, draftKey, { ...draft, text: mergeTexts(currentText, draft.text) });
 }
 
 export function deleteDraft(store: KeyValueStore, draftKey: string): void {

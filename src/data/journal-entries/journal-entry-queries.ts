@@ -1,14 +1,14 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { getJournalEntry, restoreJournalEntry, saveJournalEntry } from './journal-entry-store';
+import { getJournalDay, restoreJournalEntry, saveJournalEntry, type JournalDay } from './journal-entry-store';
 import type { JournalEntry } from '../../domain/notes/note';
 import { useServices } from '../../services/services-context';
 
-export function useJournalEntry(date: string): UseQueryResult<JournalEntry | null> {
+export function useJournalDay(date: string): UseQueryResult<JournalDay> {
   const { database } = useServices();
   return useQuery({
     queryKey: ['journal-entries', date],
-    queryFn: () => getJournalEntry(database, date),
+    queryFn: () => getJournalDay(database, date),
     meta: { readTables: ['journal_entries'] },
   });
 }

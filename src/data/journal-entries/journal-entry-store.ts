@@ -1,7 +1,18 @@
+import { getDailyVerseId } from '../../domain/daily-verse/daily-verse';
 import { mergeNotes } from '../../domain/notes/merge-texts';
 import { isBlank, type JournalEntry } from '../../domain/notes/note';
 import { buildSearchText } from '../../domain/notes/search-text';
+import type { Verse } from '../../domain/verse';
 import type { Database, SqlExecutor } from '../../services/database';
+import { listVerses } from '../verses/verse-store';
+
+export interface JournalDay {
+  date: string;
+  entry: JournalEntry | null;
+  verseId: number;
+  /** Null for a verse that the ASV omits. */
+  verse: Verse | null;
+}
 
 export interface SaveJournalEntryInput {
   date: string;
@@ -17,6 +28,14 @@ export async function getJournalEntry(executor: SqlExecutor, date: string): Prom
     [date],
   );
   return entry ?? null;
+}
+
+/** An existing entry supplies the verse, because a later release can assign another daily verse to `date`. */
+export async function getJournalDay(executor: SqlExecutor, date: string): Promise<JournalDay> {
+  const entry = await getJournalEntry(executor, date);
+  const verseId = entry?.verseId ?? getDailyVerseId(date);
+  const [verse = null] = await listVerses(executor, [verseId]);
+  return { date, entry, verseId, verse };
 }
 
 /** Saves the entry for `date`. Blank `text` deletes the entry. An existing entry keeps its verse. */

@@ -17,8 +17,8 @@ export function parseSearchTerms(query: string): string[] {
 }
 
 function foldNonAsciiText(lowercaseText: string): string {
-  // deburr leaves the marks of non-Latin scripts, such as Hebrew vowel points.
-  const unaccentedText = deburr(lowercaseText).replace(NONSPACING_MARK, '');
+  // NFD separates the marks of every script. deburr replaces the Latin letters that have no decomposition, such as "ø".
+  const unaccentedText = deburr(lowercaseText.normalize('NFD').replace(NONSPACING_MARK, ''));
   // The iOS keyboard types curly quotes, and toLowerCase selects the form of sigma by its position in a word.
   return unaccentedText.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/ς/g, 'σ');
 }

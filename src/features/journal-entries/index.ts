@@ -1,1 +1,2 @@
+export { JournalEntryScreen } from './journal-entry-screen';
 export { TodayEntryRow } from './today-entry-row';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildJournalEntryDraftKey, getStoredDraft } from '../../data/drafts/draft-store';
-import { useJournalEntry } from '../../data/journal-entries/journal-entry-queries';
+import { useJournalDay } from '../../data/journal-entries/journal-entry-queries';
 import { useStoredValue } from '../../data/stored-value';
 import { resolveDraftText } from '../../domain/notes/draft';
 import { buildExcerpt } from '../../domain/notes/excerpt';
@@ -17,9 +17,9 @@ import { Icon } from '../../ui/icon';
 /** Opens today's journal entry, and shows the start of its text. It has no outer margin. */
 export function TodayEntryRow(): ReactElement {
   const currentDate = useCurrentDate();
-  const { data: entry } = useJournalEntry(currentDate);
+  const { data: journalDay } = useJournalDay(currentDate);
   const draft = useStoredValue(getStoredDraft(buildJournalEntryDraftKey(currentDate)));
-  const text = resolveDraftText(draft, entry?.text ?? '');
+  const text = resolveDraftText(draft, journalDay?.entry?.text ?? '');
   return (
     <TouchableCard onPress={() => router.push(buildJournalEntryPath(currentDate))} style={styles.row}>
       <Icon icon={PenLine} color={text === '' ? 'textMuted' : 'accent'} />

@@ -1,0 +1,31 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { EditorLayout, type EditorLayoutProps } from './editor-layout';
+import { useTextEditor, type TextEditorOptions } from './use-text-editor';
+import { useUnmount } from './use-unmount';
+import { Button } from '../../../ui/button';
+import { useShowToast } from '../../../ui/toast';
+
+export type PassageEditorProps = TextEditorOptions & EditorLayoutProps;
+
+/** A screen that edits the user's text on a passage, with Save and Delete. Leaving without Save keeps a draft. */
+export function PassageEditor(props: PassageEditorProps): ReactElement {
+  const editor = useTextEditor(props);
+  const showToast = useShowToast();
+
+  useUnmount(() => {
+    const isDraftKept = editor.hasUnsavedText && !editor.draft.hasWriteFailed && !editor.isClosing;
+    if (isDraftKept) showToast({ message: `Kept your ${editor.itemName} as a draft` });
+  });
+
+  return (
+    <EditorLayout {...props} editor={editor}>
+      {editor.savedText !== '' && (
+        <Button variant="dangerSecondary" icon={Trash} label="Delete" onPress={editor.deleteAndClose} />
+      )}
+      <Button icon={Check} label="Save" disabled={editor.lengthStatus.isOverLimit} onPress={editor.saveAndClose} />
+    </EditorLayout>
+  );
+}

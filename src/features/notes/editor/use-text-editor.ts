@@ -1,0 +1,112 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useDeletionUndo } from './use-deletion-undo';
+import { useDraft, type DraftState } from '../../../data/drafts/use-draft';
+import { formatFailureMessage } from '../../../domain/failure-message';
+import { getLengthStatus, type LengthStatus } from '../../../domain/notes/length-limit';
+import { isBlank } from '../../../domain/notes/note';
+import { useServices } from '../../../services/services-context';
+import { navigateBack } from '../../../ui/navigate-back';
+import { useShowToast } from '../../../ui/toast';
+
+export interface TextEditorOptions {
+  /** The lowercase noun in messages, such as "note". */
+  itemName: string;
+  /** Identifies the stored draft. It must not change while the editor is mounted. */
+  draftKey: string;
+  /** The current text in the database. Empty when there is none. */
+  savedText: string;
+  maxLength: number;
+  /** Writes `text`, which is empty for a deletion. The editor shows a rejection. */
+  onSave: (text: string) => Promise<void>;
+  /** Reverses a deletion. Undo calls the function that was passed before the deletion. */
+  onRestore: () => Promise<void>;
+}
+
+export interface TextEditor {
+  itemName: string;
+  savedText: string;
+  draft: DraftState;
+  lengthStatus: LengthStatus;
+  /** True when the field holds text that the database lacks. */
+  hasUnsavedText: boolean;
+  /** True when the user removed all of the saved text from the field. */
+  isCleared: boolean;
+  /** True from a press on Save or Delete, unless that write fails. */
+  isClosing: boolean;
+  /** Set from a failed write until the next successful one. */
+  failureMessage: string | null;
+  /** Saves the field, or deletes the saved text when the field is blank. Resolves to false when that is not done. */
+  saveText: () => Promise<boolean>;
+  saveAndClose: () => void;
+  deleteAndClose: () => void;
+}
+
+export function useTextEditor(options: TextEditorOptions): TextEditor {
+  const { itemName, draftKey, savedText, maxLength, onSave, onRestore } = options;
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const offerUndo = useDeletionUndo();
+  const draft = useDraft(draftKey, savedText);
+  const [status, setStatus] = useState<'editing' | 'writing' | 'finished'>('editing');
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  const lengthStatus = getLengthStatus(draft.text, savedText, maxLength);
+  const hasUnsavedText = !isBlank(draft.text) && draft.text !== savedText;
+  const isCleared = isBlank(draft.text) && savedText !== '';
+
+  // An effect does not run after unmounting, so Back during a slow write cannot close a second screen.
+  useEffect(() => {
+    if (status === 'finished') navigateBack();
+  }, [status]);
+
+  async function writeText(text: string, failureSummary: string): Promise<boolean> {
+    try {
+      await draft.commitText(text, onSave);
+      setFailureMessage(null);
+      return true;
+    } catch (error) {
+      const message = formatFailureMessage(failureSummary, error);
+      setFailureMessage(message);
+      if (!navigation.isFocused()) showToast({ message });
+      return false;
+    }
+  }
+
+  async function deleteText(): Promise<boolean> {
+    const isDeleted = await writeText('', `Couldn’t delete your ${itemName}.`);
+    if (isDeleted) offerUndo({ itemName, draftKey, savedText, fieldText: draft.text, onRestore });
+    return isDeleted;
+  }
+
+  async function saveText(): Promise<boolean> {
+    if (isCleared) return deleteText();
+    if (!hasUnsavedText) return true;
+    if (lengthStatus.isOverLimit) return false;
+    return writeText(draft.text, `Couldn’t save your ${itemName}.`);
+  }
+
+  async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
+    if (status !== 'editing') return;
+    setStatus('writing');
+    const isWritten = await write();
+    if (isWritten) haptics.playLightImpact();
+    setStatus(isWritten ? 'finished' : 'editing');
+  }
+
+  return {
+    itemName,
+    savedText,
+    draft,
+    lengthStatus,
+    hasUnsavedText,
+    isCleared,
+    isClosing: status !== 'editing',
+    failureMessage,
+    saveText,
+    saveAndClose: () => writeAndClose(saveText),
+    deleteAndClose: () => writeAndClose(deleteText),
+  };
+}
