@@ -61,7 +61,7 @@ export interface LessonChange<Value> {
 /** Runs `applyChange`, a store function such as `appendPassages`, as one change to a lesson. */
 export function useLessonChange<Value, Result>(
   applyChange: (transaction: SqlExecutor, lessonId: string, value: Value) => Promise<Result>,
-  failureSummary: string | null = 'Couldn’t change the lesson.',
+  { failureSummary = 'Couldn’t change the lesson.' }: { failureSummary?: string | null } = {},
 ): UseMutationResult<Result, Error, LessonChange<Value>> {
   const { database, haptics } = useServices();
   return useMutation({

@@ -1,6 +1,7 @@
 import { differenceBy, uniqBy } from 'es-toolkit/array';
 
 import { reorderPassages, type LessonPassage } from '../../domain/lessons/lesson';
+import { mergeTexts } from '../../domain/notes/merge-texts';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
 
@@ -82,15 +83,25 @@ export async function restorePassage(
 
 export type PassageComment = Pick<LessonPassage, 'id' | 'comment'>;
 
-/** A blank `comment` clears the passage's comment. */
 export async function updatePassageComment(
   executor: SqlExecutor,
   lessonId: string,
   { id, comment }: PassageComment,
 ): Promise<void> {
   await executor.executeStatement('UPDATE lesson_passages SET comment = ? WHERE lesson_id = ? AND id = ?', [
-    comment.trim() === '' ? '' : comment,
+    comment,
     lessonId,
     id,
   ]);
+}
+
+/** Reverses the deletion of `comment`, and keeps any comment that was written since. */
+export async function restorePassageComment(
+  transaction: SqlExecutor,
+  lessonId: string,
+  { id, comment }: PassageComment,
+): Promise<void> {
+  const passages = await listPassages(transaction, lessonId);
+  const currentComment = passages.find((passage) => passage.id === id)?.comment ?? '';
+  await updatePassageComment(transaction, lessonId, { id, comment: mergeTexts(currentComment, comment) });
 }

@@ -17,6 +17,7 @@ CREATE TABLE highlights (
   updated_at INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX highlights_by_updated_at ON highlights (updated_at);
+CREATE INDEX highlights_by_color ON highlights (color, updated_at);
 
 CREATE TABLE favorites (
   verse_id INTEGER PRIMARY KEY,

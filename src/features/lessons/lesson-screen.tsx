@@ -27,7 +27,7 @@ import { useShowToast } from '../../ui/toast';
 
 export function LessonScreen(): ReactElement {
   const { lessonId } = lessonParametersSchema.parse(useLocalSearchParams());
-  const { data: lesson } = useLesson(lessonId);
+  const { data: lesson, isPending } = useLesson(lessonId);
   const renaming = useLessonChange(updateLessonTitle);
   const deletion = useDeleteLesson();
   const { mutate: restoreLesson } = useRestoreLesson();
@@ -51,14 +51,7 @@ export function LessonScreen(): ReactElement {
     });
   }
 
-  if (lesson === null && deletion.isIdle) return <NotFoundScreen message="This lesson may have been deleted." />;
-  if (!lesson) {
-    return (
-      <Screen>
-        <ScreenHeader />
-      </Screen>
-    );
-  }
+  if (!lesson) return <LessonFallback isPending={isPending || !deletion.isIdle} />;
   return (
     <Screen>
       <ScreenHeader

@@ -1,0 +1,1 @@
+export { CommentEditorScreen as default } from '../../../../features/lessons';
