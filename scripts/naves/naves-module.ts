@@ -5,6 +5,8 @@ import type { NavesEntry } from '../database/topics/naves-index';
 const MISPRINTS: readonly [RegExp, string][] = [
   [/\$\$\$REVERENCE(\n.*?<lb\/>)REVERENCE(?=Ge )/, '$$$$$$FEAR OF GOD$1→ General scriptures concerning '],
   [/\b0F\b/g, 'OF'],
+  [/\bFlGURATIVE/g, 'FIGURATIVE'],
+  [/\bSee(?=[A-Z]{2})/g, 'See '],
   [/\bONNI/g, 'OMNI'],
   [/\b1Joh\b/g, '1Jo'],
   [/' ([sS])\b/g, "'$1"],

@@ -9,6 +9,9 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'by', 'for', 'from', 'in', 'of', '
 /** Words are compared by their first letters, so "prayer" matches "prayers". */
 const STEM_LENGTH = 6;
 
+/** A longer title is a sentence, which can contain the words of a link by chance. */
+const MAX_SUBTOPIC_TITLE_LENGTH = 60;
+
 const MAX_REDIRECT_COUNT = 2;
 
 /**
@@ -71,8 +74,9 @@ function findSubtopic(topic: SourceTopic, qualifier: string): SourceSubtopic | n
   const qualifierStems = listStems(qualifier);
   if (qualifierStems.length === 0) return null;
   const matchingSubtopics = topic.subtopics.filter((subtopic) => {
+    if (!hasPassages(subtopic) || subtopic.title.length > MAX_SUBTOPIC_TITLE_LENGTH) return false;
     const titleStems = listStems(subtopic.title);
-    return hasPassages(subtopic) && qualifierStems.every((stem) => titleStems.includes(stem));
+    return qualifierStems.every((stem) => titleStems.includes(stem));
   });
   return minBy(matchingSubtopics, (subtopic) => subtopic.title.length) ?? null;
 }

@@ -11,10 +11,18 @@ const MIN_NAMED_SUBTOPIC_PASSAGE_COUNT = 3;
 /** Names that see-also links or queries use for a Nave's heading that is worded differently. */
 const HEADING_SYNONYMS = new Map([
   ['Adjudication at law', ['adjudication']],
+  ['Ark', ['Noah’s ark', 'ark of the covenant']],
   ['Backsliders', ['backsliding']],
+  ['Barrenness', ['infertility']],
   ['Depravity of man', ['depravity']],
+  ['False teachers', ['false prophets']],
+  ['Hatred', ['hate']],
   ['Jesus, the Christ', ['Jesus Christ']],
+  ['John', ['John the Baptist']],
+  ['Kingdom of heaven', ['kingdom of God']],
   ['Law', ['law of Moses']],
+  ['Man', ['men']],
+  ['Meteorology and celestial phenomena', ['meteorology']],
   ['Perjury', ['false witness']],
   ['Theft and thieves', ['stealing']],
   ['Tongues (the gift)', ['speaking in tongues']],
@@ -69,7 +77,7 @@ function listTitleVariants(title: string): string[] {
     getBaseHeading(title), // "Olives" for "Olives, Mount of"
     title.replace(/^([^(]+), (.+)$/, '$2 $1'), // "Mount of Olives"
     title.replace(/^.+\((?!people)(\w+)\)$/, '$1'), // "donkey" for "Ass (donkey)"
-    title.replace(/ and .+/, ''), // "Theft" for "Theft and thieves"
+    title.replace(/ and \w+$/, ''), // "Theft" for "Theft and thieves"
     ...(HEADING_SYNONYMS.get(title) ?? []),
   ];
 }

@@ -1,3 +1,4 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 
 /** Shorter names, such as "No" and "So", would show a topic card while a longer word is being typed. */
@@ -17,6 +18,10 @@ const LEADING_STOP_WORDS = new Set(
 const TRAILING_STOP_WORDS = new Set(
   splitWords('according bible from in passage passages quotes scripture scriptures the to verse verses'),
 );
+
+/** In "sadness and depression" or "worrying about the future", the words before one of these can name the topic. */
+const CONNECTIVES = new Set(['about', 'and', 'or']);
+const MAX_WORD_COUNT_AFTER_CONNECTIVE = 2;
 
 /** Reduces a name to lowercase letters and digits, so "Self-control" and "self control" have the same key. */
 export function getTopicKey(name: string): string {
@@ -44,15 +49,27 @@ export function listQueryKeys(query: string): string[] {
   const hasExcludedTerm = /(^|\s)-\w/.test(query);
   if (hasExcludedTerm || words.length > MAX_QUERY_WORD_COUNT) return [];
 
-  const leadingCount = countLeadingMembers(words, LEADING_STOP_WORDS);
-  const trailingCount = countLeadingMembers([...words].reverse(), TRAILING_STOP_WORDS);
+  const keys = listStrippedKeys(words);
+  const connectiveIndex = words.findLastIndex((word) => CONNECTIVES.has(word));
+  const firstPhrase = words.slice(0, Math.max(connectiveIndex, 0));
+  const hasSubject = firstPhrase.some((word) => !LEADING_STOP_WORDS.has(word));
+  if (hasSubject && words.length - connectiveIndex - 1 <= MAX_WORD_COUNT_AFTER_CONNECTIVE) {
+    keys.push(...listStrippedKeys(firstPhrase));
+  }
+  return keys.filter((key) => key.length >= MIN_QUERY_KEY_LENGTH).flatMap(listKeyInflections);
+}
+
+/** Returns the key of `words`, then its keys with more and more stop words removed from either end. */
+function listStrippedKeys(words: readonly string[]): string[] {
+  const leadingCount = takeWhile(words, (word) => LEADING_STOP_WORDS.has(word)).length;
+  const trailingCount = takeRightWhile(words, (word) => TRAILING_STOP_WORDS.has(word)).length;
   const keys: string[] = [];
   for (let start = 0; start <= leadingCount; start++) {
     for (let end = words.length; end >= words.length - trailingCount; end--) {
       keys.push(words.slice(start, end).join(''));
     }
   }
-  return keys.filter((key) => key.length >= MIN_QUERY_KEY_LENGTH).flatMap(listKeyInflections);
+  return keys;
 }
 
 function splitWords(text: string): string[] {
@@ -62,9 +79,4 @@ function splitWords(text: string): string[] {
       .replace(/['‘’]/g, '')
       .match(/[a-z0-9]+/g) ?? []
   );
-}
-
-function countLeadingMembers(words: readonly string[], members: ReadonlySet<string>): number {
-  const firstOtherIndex = words.findIndex((word) => !members.has(word));
-  return firstOtherIndex === -1 ? words.length : firstOtherIndex;
 }

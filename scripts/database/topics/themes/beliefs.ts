@@ -123,9 +123,10 @@ export const BELIEFS_THEMES: readonly ThemeDefinition[] = [
     navesEntries: ['Jesus, the Christ > Second coming of Jesus', 'Judgment > The general', 'Millennium'],
   },
   {
-    title: 'The cross',
+    title: 'Cross',
     aliases: `
-      cross, cross of Christ, crucifixion, crucified, Good Friday, death of Jesus, Jesus died for us, blood of Jesus`,
+      the cross, cross of Christ, crucifixion, crucified, Good Friday, death of Jesus, Jesus died for us,
+      blood of Jesus`,
     keyPassages: `
       1Cor 1:18; 1Pet 2:24; Gal 2:20; Isa 53:4-6; Rom 5:8; Gal 6:14; Luke 9:23; Heb 12:2; Phil 2:8; Col 2:13-15;
       John 19:28-30; Luke 23:33-34; John 3:16; Col 1:20; 2Cor 5:21; Matt 16:24; 1Pet 3:18; Eph 1:7; Mark 15:33-39;

@@ -136,8 +136,8 @@ export const CHARACTER_THEMES: readonly ThemeDefinition[] = [
   {
     title: 'Thoughts',
     aliases: `
-      thinking, mind, the mind, renewing the mind, renewing your mind, negative thoughts, positive thinking, mindset,
-      attitude`,
+      thinking, mind, the mind, renewing the mind, renewing your mind, negative thoughts, positive thinking,
+      positivity, mindset, attitude`,
     keyPassages: `
       Phil 4:8; Rom 12:2; 2Cor 10:3-5; Col 3:1-2; Isa 26:3; Prov 4:23; Eph 4:22-24; Rom 8:5-6; 2Tim 1:7; Phil 4:6-7;
       Ps 139:23-24; Isa 55:8-9; Ps 19:14; 1Pet 1:13; Phil 2:5; Matt 22:37; Heb 4:12; Ps 139:2; Prov 17:22;

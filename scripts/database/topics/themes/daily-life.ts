@@ -134,7 +134,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Provision',
-    aliases: 'provide, provider, God provides, God will provide, God’s provision, needs, unemployment, daily bread',
+    aliases: 'provide, provider, God provides, God will provide, God’s provision, unemployment, daily bread',
     keyPassages: `
       Phil 4:19; Matt 6:31-33; Matt 6:25-26; 2Cor 9:8-10; Ps 34:9-10; Ps 23:1; Matt 7:7-11; Luke 12:24; Rom 8:32;
       Ps 37:25; Gen 22:14; Mal 3:10; Ps 84:11; Ps 145:15-16; 2Pet 1:3; Matt 6:11; Eph 3:20; Jas 1:17; Ps 81:10;

@@ -80,7 +80,7 @@ export const HARDSHIP_THEMES: readonly ThemeDefinition[] = [
     title: 'Perseverance',
     aliases: `
       persevere, persevering, endurance, endure, enduring, persistence, steadfast, steadfastness, giving up,
-      never give up, don’t give up, not giving up, determination, resilience`,
+      never give up, don’t give up, not giving up, determination, resilience, commitment`,
     keyPassages: `
       Gal 6:9; Jas 1:12; Rom 5:3-5; Jas 1:2-4; Heb 12:1-3; Heb 10:35-36; 2Thess 3:13; Col 1:11; Matt 24:13;
       Phil 3:13-14; 1Cor 15:58; 2Tim 4:7; Rom 12:12; Phil 1:6; Isa 40:31; 2Chr 15:7; 1Cor 9:24; Heb 10:23;

@@ -15,8 +15,8 @@ export const RELATIONSHIPS_THEMES: readonly ThemeDefinition[] = [
   {
     title: 'God’s love',
     aliases: `
-      love of God, God loves you, God loves me, God loves us, God’s love for us, unconditional love, steadfast love,
-      Jesus loves me, Jesus loves you`,
+      love of God, God is love, God loves you, God loves me, God loves us, God’s love for us, unconditional love,
+      steadfast love, Jesus loves me, Jesus loves you`,
     keyPassages: `
       John 3:16; Rom 5:8; Rom 8:37-39; 1John 4:7-11; 1John 3:1; Zeph 3:17; Eph 2:4-5; Jer 31:3; 1John 4:16;
       1John 4:18-19; Ps 86:15; Gal 2:20; Ps 136:26; John 15:13; Isa 54:10; Eph 3:17-19; Deut 7:9; Rom 5:5; Ps 36:7;
@@ -32,7 +32,7 @@ export const RELATIONSHIPS_THEMES: readonly ThemeDefinition[] = [
       Eph 4:31-32; Matt 6:14-15; 1John 1:9; Col 3:13; Mark 11:25; Matt 18:21-22; Luke 6:37; Ps 103:10-12;
       Luke 17:3-4; Jas 5:16; Eph 1:7; Isa 1:18; Luke 23:34; Mic 7:18-19; Acts 3:19; Matt 6:12; Isa 43:25; Prov 17:9;
       Luke 6:27; Prov 10:12; Dan 9:9; Acts 2:38; Ps 86:5; Ps 32:5; Gen 50:19-21`,
-    navesEntries: ['Forgiveness', 'Sin > Forgiveness of sin', 'Enemy'],
+    navesEntries: ['Forgiveness', 'Sin > Forgiveness of sin', 'Enemy > General passages'],
   },
   {
     title: 'Marriage',

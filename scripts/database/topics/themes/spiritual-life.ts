@@ -13,8 +13,8 @@ export const SPIRITUAL_LIFE_THEMES: readonly ThemeDefinition[] = [
   {
     title: 'Trust',
     aliases: `
-      trusting, trusted, trust God, trust in God, trusting God, trusting in God, trust in the Lord, uncertainty,
-      God is in control`,
+      trusting, trusted, trust God, trust in God, trusting God, trusting in God, trust in the Lord, trusting others,
+      uncertainty, God is in control`,
     keyPassages: `
       Prov 3:5-6; Ps 56:3-4; Jer 17:7-8; Isa 26:3-4; Ps 37:3-6; Ps 9:10; Ps 28:7; Ps 13:5; Ps 62:8; Ps 118:8;
       Rom 8:28; Ps 20:7; Ps 91:1-2; Ps 143:8; Ps 112:7; Prov 29:25; Ps 40:4; Jer 29:11; Isa 12:2; Josh 1:9;
@@ -60,9 +60,9 @@ export const SPIRITUAL_LIFE_THEMES: readonly ThemeDefinition[] = [
     navesEntries: ['Fasting'],
   },
   {
-    title: 'The Bible',
+    title: 'Scripture',
     aliases: `
-      Bible, scripture, scriptures, God’s word, word of God, Bible study, reading the Bible, studying the Bible`,
+      Bible, the Bible, scriptures, God’s word, word of God, Bible study, reading the Bible, studying the Bible`,
     keyPassages: `
       2Tim 3:16-17; Ps 119:105; Heb 4:12; Josh 1:8; Matt 4:4; Ps 119:9-11; Isa 40:8; Rom 15:4; Isa 55:10-11;
       Jas 1:22; 2Tim 2:15; John 17:17; Rom 10:17; 2Pet 1:20-21; Ps 1:1-3; Matt 24:35; Col 3:16; John 1:1; Ps 19:7-8;
@@ -99,7 +99,7 @@ export const SPIRITUAL_LIFE_THEMES: readonly ThemeDefinition[] = [
   {
     title: 'Spiritual warfare',
     aliases: `
-      armor of God, armour of God, full armor of God, spiritual battle, spiritual attack, resist the devil,
+      armor of God, armour of God, full armor of God, spiritual battle, spiritual attack, devil, resist the devil,
       strongholds, victory`,
     keyPassages: `
       Eph 6:10-18; 2Cor 10:3-5; Jas 4:7; 1Pet 5:8-9; Isa 54:17; 1John 4:4; Luke 10:19; 2Thess 3:3; Rom 8:37;
