@@ -1,0 +1,4 @@
+export { BookList } from './book-list';
+export { BookScreen } from './book-screen';
+export { ChapterGrid } from './chapter-grid';
+export { LibraryScreen } from './library-screen';

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChapterPickerSheet } from './chapter-picker-sheet';
+import { TextSettingsControls } from './text-settings/text-settings-controls';
+import type { DisplayedChapter } from '../../data/translations/use-displayed-chapter';
+import { formatChapterReference } from '../../domain/reference-format';
+import type { ChapterLocation } from '../../domain/verse-id';
+import { AppText } from '../../ui/app-text';
+import { Chip } from '../../ui/chip';
+import { ScreenHeader } from '../../ui/screen-header';
+import { Sheet } from '../../ui/sheet';
+import { MIN_TOUCH_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { TranslationSelector } from '../translations';
+
+interface ReaderHeaderProps {
+  location: ChapterLocation;
+  displayedChapter: DisplayedChapter;
+  onSheetOpen: () => void;
+}
+
+type SheetName = 'chapter-picker' | 'text-settings';
+
+export function ReaderHeader({ location, displayedChapter, onSheetOpen }: ReaderHeaderProps): ReactElement {
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const reference = formatChapterReference(location);
+
+  function openSheet(sheetName: SheetName): void {
+    onSheetOpen();
+    setOpenSheetName(sheetName);
+  }
+
+  function closeSheet(): void {
+    setOpenSheetName(null);
+  }
+
+  return (
+    <ScreenHeader
+      trailing={
+        <Touchable aria-label="Text settings" onPress={() => openSheet('text-settings')} style={styles.textButton}>
+          <AppText variant="serifRow" maxFontSizeMultiplier={1.3}>
+            Aa
+          </AppText>
+        </Touchable>
+      }
+    >
+      <Chip
+        label={reference}
+        labelVariant="button"
+        aria-label={`${reference}, choose a chapter`}
+        trailingIcon={ChevronDown}
+        onPress={() => openSheet('chapter-picker')}
+      />
+      <TranslationSelector displayedChapter={displayedChapter} />
+      {openSheetName === 'chapter-picker' && <ChapterPickerSheet currentLocation={location} onClose={closeSheet} />}
+      {openSheetName === 'text-settings' && (
+        <Sheet title="Text" backdrop="transparent" onClose={closeSheet}>
+          <TextSettingsControls />
+        </Sheet>
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  textButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});
