@@ -13,9 +13,13 @@ export function KeyboardSafeView({ children }: PropsWithChildren): ReactElement 
   // height is a translation: 0 when the keyboard is closed, and negative when it is open.
   const { height } = useReanimatedKeyboardAnimation();
   const keyboardPadding = useAnimatedStyle(() => ({ paddingBottom: Math.max(0, -height.value - bottomInset) }));
-  return <Animated.View style={[styles.container, keyboardPadding]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.container, keyboardPadding]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: 'box-none' },
+  container: { flex: 1 },
 });

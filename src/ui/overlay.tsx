@@ -53,6 +53,7 @@ export function Overlay({ label, backdrop, onClose, children }: OverlayProps): R
         aria-modal={isModal}
         entering={ENTERING_ANIMATION}
         exiting={EXITING_ANIMATION}
+        pointerEvents="box-none"
         style={styles.overlay}
       >
         {isModal && (
@@ -70,5 +71,5 @@ export function Overlay({ label, backdrop, onClose, children }: OverlayProps): R
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });

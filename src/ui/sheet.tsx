@@ -22,6 +22,8 @@ interface SheetProps extends PropsWithChildren {
   maxHeightFraction?: number;
   /** Keeps the sheet at its maximum height whatever its content. */
   hasFixedHeight?: boolean;
+  /** A change of this value resets the scroll position. */
+  contentKey?: string;
   onHeightChange?: (height: number) => void;
 }
 
@@ -38,6 +40,7 @@ export function Sheet({
   headerLeading,
   maxHeightFraction = 0.86,
   hasFixedHeight = false,
+  contentKey,
   onHeightChange,
   children,
 }: SheetProps): ReactElement {
@@ -69,6 +72,7 @@ export function Sheet({
           style={styles.sheet}
         >
           <BottomSheetScrollView
+            key={contentKey}
             stickyHeaderIndices={[0]}
             onContentSizeChange={(_width: number, height: number) =>
               onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
