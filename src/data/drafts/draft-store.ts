@@ -3,10 +3,14 @@ import { z } from 'zod';
 import type { Draft } from '../../domain/notes/draft';
 import { mergeTexts } from '../../domain/notes/merge-texts';
 import { isBlank } from '../../domain/notes/note';
+import { verseIdParameterSchema } from '../../domain/verse-id-schema';
 import type { KeyValueStore } from '../../services/key-value-store';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../stored-value';
 
 // Drafts use the key-value store because its writes are synchronous: a keystroke is stored before its handler returns.
+
+/** What a draft of the Notes list belongs to. */
+export type DraftTarget = { kind: 'note'; verseId: number } | { kind: 'journalEntry'; date: string };
 
 const STORAGE_KEY_PREFIX = 'draft.';
 
@@ -18,6 +22,16 @@ export function buildNoteDraftKey(verseId: number): string {
 
 export function buildJournalEntryDraftKey(date: string): string {
   return `journal-entry.${date}`;
+}
+
+/** Returns null for the key of any other draft, such as a lesson comment. */
+export function parseDraftKey(draftKey: string): DraftTarget | null {
+  const [namespace, id] = draftKey.split('.');
+  const { data: verseId } = verseIdParameterSchema.safeParse(id);
+  if (namespace === 'note' && verseId !== undefined) return { kind: 'note', verseId };
+  const { data: date } = z.iso.date().safeParse(id);
+  if (namespace === 'journal-entry' && date !== undefined) return { kind: 'journalEntry', date };
+  return null;
 }
 
 export function getStoredDraft(draftKey: string): StoredValue<Draft | null> {

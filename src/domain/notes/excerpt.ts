@@ -8,8 +8,8 @@ export interface Excerpt {
 }
 
 const MAX_EXCERPT_LENGTH = 240;
-/** The most characters that an excerpt shows before its first match. */
-const MAX_CONTEXT_LENGTH = 60;
+/** The characters shown before the first match, unless the match is near the end of the text. */
+const CONTEXT_LENGTH = 60;
 const ELLIPSIS = '…';
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 const LEADING_LOW_SURROGATE = /^[\udc00-\udfff]/;
@@ -26,7 +26,7 @@ export function buildExcerpt(text: string, searchTerms: readonly string[] = []):
 
 /** Prefers the start of a word. */
 function getExcerptStart(paragraph: string, matchOffset: number): number {
-  const minOffset = matchOffset - MAX_CONTEXT_LENGTH;
+  const minOffset = Math.min(matchOffset - CONTEXT_LENGTH, paragraph.length - MAX_EXCERPT_LENGTH);
   if (minOffset <= 0) return 0;
   return minOffset + paragraph.slice(minOffset, matchOffset).indexOf(' ') + 1;
 }

@@ -16,6 +16,7 @@ import { MAX_JOURNAL_ENTRY_LENGTH } from '../../domain/notes/note';
 import { formatVerseReference } from '../../domain/reference-format';
 import { useCurrentDate } from '../../services/use-current-date';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -59,13 +60,18 @@ function JournalEntryEditor({ title, date, entry, verseId, verse }: JournalDay &
   return (
     <EditorLayout
       editor={editor}
+      isAutosaved
       title={title}
-      headerTrailing={<SaveStatus editor={editor} />}
+      headerTrailing={
+        <>
+          <SaveStatus editor={editor} />
+          <IconButton icon={Trash} label="Delete reflection" disabled={!entry} onPress={editor.deleteAndClose} />
+        </>
+      }
       reference={formatVerseReference(verseId)}
       passage={verse}
       placeholder="What is this verse saying to you?"
     >
-      {entry && <Button variant="dangerSecondary" icon={Trash} label="Delete" onPress={editor.deleteAndClose} />}
       <Button label="Done" disabled={editor.lengthStatus.isOverLimit} onPress={editor.saveAndClose} />
     </EditorLayout>
   );

@@ -27,5 +27,5 @@ function getStatusLabel(editor: TextEditor): 'Saved' | 'Saving…' | 'Not saved'
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 4, marginRight: 12 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -10,20 +10,24 @@ import { Banner } from '../../../ui/banner';
 import { ConfirmDialog } from '../../../ui/confirm-dialog';
 import { useShowToast } from '../../../ui/toast';
 
-/** The editor's most urgent message, if it has one. */
-export function EditorBanner({ editor }: { editor: TextEditor }): ReactElement | null {
-  const errorMessage = getErrorMessage(editor);
-  if (errorMessage !== null) return <ErrorBanner message={errorMessage} text={editor.draft.text} />;
-  if (editor.draft.hasConflict || editor.draft.isRecovered) return <DraftBanner editor={editor} />;
-  return null;
+interface EditorBannerProps {
+  editor: TextEditor;
+  isAutosaved: boolean;
 }
 
-function getErrorMessage({ itemName, draft, lengthStatus, failureMessage }: TextEditor): string | null {
+/** The editor's most urgent message, if it has one. */
+export function EditorBanner({ editor, isAutosaved }: EditorBannerProps): ReactElement | null {
+  const { draft, lengthStatus, failureMessage } = editor;
   if (lengthStatus.isOverLimit) {
-    const excess = formatCount(lengthStatus.characterCount - lengthStatus.limit, 'character');
-    return `This ${itemName} is ${excess} too long. Shorten it to save.`;
+    const limit = formatCount(lengthStatus.limit, 'character');
+    return <ErrorBanner message={`Too long. The limit is ${limit}.`} text={draft.text} />;
   }
-  return failureMessage ?? (draft.hasWriteFailed ? 'Couldn’t keep a draft. Save before you leave.' : null);
+  if (failureMessage !== null) return <ErrorBanner message={failureMessage} text={draft.text} />;
+  if (isAutosaved) return null;
+  if (draft.hasWriteFailed) {
+    return <ErrorBanner message="Couldn’t keep a draft. Save before you leave." text={draft.text} />;
+  }
+  return draft.hasConflict || draft.isRecovered ? <DraftBanner editor={editor} /> : null;
 }
 
 /** Offers Copy, because the clipboard works when storage does not. */

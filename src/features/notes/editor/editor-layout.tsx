@@ -15,30 +15,37 @@ import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
 
-export interface EditorLayoutProps extends PassageQuoteProps {
+export interface EditorContent extends PassageQuoteProps {
   title: string;
   placeholder: string;
   headerTrailing?: ReactNode;
 }
 
+interface EditorLayoutProps extends EditorContent, PropsWithChildren {
+  editor: TextEditor;
+  /** Hides the messages about drafts, because autosave replaces each draft at once. */
+  isAutosaved?: boolean;
+}
+
 /** A full screen with a quoted passage above a multiline field. `children` are the buttons of its bottom bar. */
 export function EditorLayout({
   editor,
+  isAutosaved = false,
   title,
   placeholder,
   headerTrailing,
   reference,
   passage,
   children,
-}: PropsWithChildren<EditorLayoutProps & { editor: TextEditor }>): ReactElement {
+}: EditorLayoutProps): ReactElement {
   const { itemName, savedText, draft, lengthStatus, hasUnsavedText, isClosing } = editor;
   return (
     <Screen>
       <ScreenHeader title={title} trailing={headerTrailing} />
       <KeyboardSafeView>
         <View style={styles.body}>
-          <PassageQuote reference={reference} passage={passage} />
-          <Card style={styles.field}>
+          <Card style={styles.card}>
+            <PassageQuote reference={reference} passage={passage} />
             {/* The field has no maxLength, which would truncate a paste with no message. */}
             <AppTextInput
               multiline
@@ -59,7 +66,7 @@ export function EditorLayout({
               </AppText>
             )}
           </Card>
-          <EditorBanner editor={editor} />
+          <EditorBanner editor={editor} isAutosaved={isAutosaved} />
         </View>
         <BottomBar>{children}</BottomBar>
       </KeyboardSafeView>
@@ -69,8 +76,8 @@ export function EditorLayout({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: 14, paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: 64, padding: 0, overflow: 'hidden' },
-  input: { flex: 1, minHeight: 0, padding: 16, lineHeight: 25 },
-  counter: { alignSelf: 'flex-end', paddingHorizontal: 16, paddingVertical: 6, fontVariant: ['tabular-nums'] },
+  body: { flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  input: { flex: 1, minHeight: 72, paddingHorizontal: 16, paddingVertical: 14, lineHeight: 25 },
+  counter: { alignSelf: 'flex-end', paddingHorizontal: 16, paddingVertical: 4, fontVariant: ['tabular-nums'] },
 });

@@ -1,19 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { EditorLayout, type EditorLayoutProps } from './editor-layout';
+import { EditorLayout, type EditorContent } from './editor-layout';
 import { useTextEditor, type TextEditorOptions } from './use-text-editor';
 import { useUnmount } from './use-unmount';
 import { Button } from '../../../ui/button';
 import { useShowToast } from '../../../ui/toast';
 
-export type PassageEditorProps = TextEditorOptions & EditorLayoutProps;
+export type PassageEditorProps = TextEditorOptions & EditorContent;
 
 /** A screen that edits the user's text on a passage, with Save and Delete. Leaving without Save keeps a draft. */
 export function PassageEditor(props: PassageEditorProps): ReactElement {
   const editor = useTextEditor(props);
   const showToast = useShowToast();
+  // Fixed at mount, so that Delete does not appear during the closing transition after the first Save.
+  const [hadSavedText] = useState(editor.savedText !== '');
 
   useUnmount(() => {
     const isDraftKept = editor.hasUnsavedText && !editor.draft.hasWriteFailed && !editor.isClosing;
@@ -22,9 +24,7 @@ export function PassageEditor(props: PassageEditorProps): ReactElement {
 
   return (
     <EditorLayout {...props} editor={editor}>
-      {editor.savedText !== '' && (
-        <Button variant="dangerSecondary" icon={Trash} label="Delete" onPress={editor.deleteAndClose} />
-      )}
+      {hadSavedText && <Button variant="dangerSecondary" icon={Trash} label="Delete" onPress={editor.deleteAndClose} />}
       <Button icon={Check} label="Save" disabled={editor.lengthStatus.isOverLimit} onPress={editor.saveAndClose} />
     </EditorLayout>
   );

@@ -31,6 +31,6 @@ export function PassageQuote({ reference, passage }: PassageQuoteProps): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  quote: { flexGrow: 0, flexShrink: 1, maxHeight: '38%' },
-  content: { gap: 4, paddingLeft: 14, borderLeftWidth: 3, borderLeftColor: colors.verseNumber },
+  quote: { flexGrow: 0, flexShrink: 1, maxHeight: '45%', backgroundColor: colors.surfaceMuted },
+  content: { gap: 4, paddingHorizontal: 16, paddingVertical: 14 },
 }));

@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useDeletionUndo } from './use-deletion-undo';
 import { useDraft, type DraftState } from '../../../data/drafts/use-draft';
@@ -91,9 +92,14 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
   async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
     if (status !== 'editing') return;
     setStatus('writing');
-    const isWritten = await write();
-    if (isWritten) haptics.playLightImpact();
-    setStatus(isWritten ? 'finished' : 'editing');
+    if (await write()) {
+      haptics.playLightImpact();
+      setStatus('finished');
+    } else {
+      // On a small screen, the failure message does not fit above the keyboard.
+      Keyboard.dismiss();
+      setStatus('editing');
+    }
   }
 
   return {

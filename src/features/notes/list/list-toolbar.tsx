@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { OptionMenu, type MenuOption } from './option-menu';
+import { useAnnotationCount } from '../../../data/annotations/annotation-queries';
+import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../domain/annotations';
+import { formatCount } from '../../../domain/count-format';
+import type { AnnotationFilter, AnnotationOrder } from '../../../domain/notes/annotation';
+import { AppText } from '../../../ui/app-text';
+import { getHighlightSwatch } from '../../../ui/highlight-colors';
+import { createStylesHook, useColors } from '../../../ui/theme';
+
+interface ListToolbarProps {
+  filter: AnnotationFilter;
+  order: AnnotationOrder;
+  onColorChange: (color: HighlightColor | null) => void;
+  onOrderChange: (order: AnnotationOrder) => void;
+}
+
+const KIND_NOUNS: Record<AnnotationFilter['kind'], string> = {
+  all: 'item',
+  note: 'note',
+  highlight: 'highlight',
+  journalEntry: 'reflection',
+};
+
+const ORDER_OPTIONS: readonly MenuOption<AnnotationOrder>[] = [
+  { value: 'newest', label: 'Newest' },
+  { value: 'canonical', label: 'Bible order' },
+];
+
+/** The result count, the color filter and the sort order. */
+export function ListToolbar({ filter, order, onColorChange, onOrderChange }: ListToolbarProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { data: resultCount } = useAnnotationCount(filter);
+  const colorOptions: MenuOption<HighlightColor | null>[] = [
+    { value: null, label: 'Any color', leading: <View style={styles.swatch} /> },
+    ...HIGHLIGHT_COLORS.map((color) => {
+      const { label, backgroundColor } = getHighlightSwatch(color, colors);
+      return { value: color, label, leading: <View style={[styles.swatch, { backgroundColor }]} /> };
+    }),
+  ];
+
+  return (
+    <View style={styles.toolbar}>
+      <AppText variant="reference" color="text" aria-live="polite" style={styles.count}>
+        {resultCount !== undefined && formatCount(resultCount, KIND_NOUNS[filter.kind])}
+      </AppText>
+      <OptionMenu title="Highlight color" options={colorOptions} value={filter.color} onValueChange={onColorChange} />
+      <OptionMenu title="Sort by" options={ORDER_OPTIONS} value={order} onValueChange={onOrderChange} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  count: { flexGrow: 1 },
+  swatch: { width: 28, height: 28, borderRadius: 14, borderWidth: 1, borderColor: colors.controlTrack },
+}));
