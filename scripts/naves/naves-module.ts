@@ -1,12 +1,13 @@
 import { splitReferences } from './naves-references';
 import type { NavesEntry } from '../database/topics/naves-index';
 
-/** Misprints in the module, each with its correction. */
-const MISPRINTS: readonly [RegExp, string][] = [
-  [/\$\$\$REVERENCE(\n.*?<lb\/>)REVERENCE(?=Ge )/, '$$$$$$FEAR OF GOD$1→ General scriptures concerning '],
+/** Repeated headings and misprints in the module, each with its correction. */
+const CORRECTIONS: readonly [RegExp, string][] = [
+  [/(?<=\$\$\$)REVERENCE(\n.*?<lb\/>)REVERENCE(?=Ge )/, 'FEAR OF GOD$1→ General scriptures concerning '],
+  [/(?<=\$\$\$)SIN(?=\n.*Desert of)/, 'SIN (DESERT AND CITY)'],
   [/\b0F\b/g, 'OF'],
   [/\bFlGURATIVE/g, 'FIGURATIVE'],
-  [/\bSee(?=[A-Z]{2})/g, 'See '],
+  [/\bSee(?=<ref)/g, 'See '],
   [/\bONNI/g, 'OMNI'],
   [/\b1Joh\b/g, '1Jo'],
   [/' ([sS])\b/g, "'$1"],
@@ -28,7 +29,7 @@ const PAGE_DIRECTION_PATTERN = /\(?\b(which see\b\)?|[Ss]ee,?( the)? (above|belo
 
 /** Parses the output of `mod2imp Nave`. Headings, labels and links keep the module's letter case. */
 export function parseNavesModule(moduleText: string): NavesEntry[] {
-  const correctedText = MISPRINTS.reduce(
+  const correctedText = CORRECTIONS.reduce(
     (text, [pattern, correction]) => text.replace(pattern, correction),
     moduleText,
   );
