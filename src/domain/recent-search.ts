@@ -1,0 +1,1 @@
+export const MAX_RECENT_SEARCH_COUNT = 20;

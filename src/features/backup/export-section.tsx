@@ -1,0 +1,69 @@
+import Archive from 'lucide-react-native/icons/archive';
+import FileText from 'lucide-react-native/icons/file-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ExportRow } from './export-row';
+import { SectionFootnote } from './section-footnote';
+import { useExportBackup, useExportNotes } from '../../data/backup/backup-queries';
+import type { ProgressListener } from '../../data/backup/progress';
+import { MAX_BACKUP_MEGABYTE_COUNT } from '../../domain/backup/backup-file';
+import { Banner } from '../../ui/banner';
+import { ListGroup } from '../../ui/list-group';
+import { SectionHeader } from '../../ui/section-header';
+import { useShowToast } from '../../ui/toast';
+
+export function ExportSection(): ReactElement {
+  const backupExport = useExportBackup();
+  const notesExport = useExportNotes();
+  const showToast = useShowToast();
+  const isExporting = backupExport.isPending || notesExport.isPending;
+
+  function exportNotes(onProgress: ProgressListener): void {
+    notesExport.mutate(onProgress, {
+      onSuccess: ({ isEmpty }) => {
+        if (isEmpty) showToast({ message: 'You have no notes, reflections or highlights to export yet.' });
+      },
+    });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Export" />
+      <ListGroup>
+        <ExportRow
+          icon={Archive}
+          title="Export backup"
+          subtitle="Everything, to restore later"
+          disabled={isExporting}
+          isPending={backupExport.isPending}
+          onExport={backupExport.mutate}
+        />
+        <ExportRow
+          icon={FileText}
+          title="Export notes"
+          subtitle="Markdown, to read anywhere"
+          disabled={isExporting}
+          isPending={notesExport.isPending}
+          onExport={exportNotes}
+        />
+      </ListGroup>
+      {backupExport.data?.isOversized && (
+        <Banner
+          isError
+          icon={TriangleAlert}
+          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, which is too large to restore. Export your notes too, to keep a readable copy.`}
+          style={styles.banner}
+        />
+      )}
+      <SectionFootnote>
+        Nothing leaves this phone unless you share it. Anyone who has an exported file can read it.
+      </SectionFootnote>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: 12 },
+});
