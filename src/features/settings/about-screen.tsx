@@ -1,0 +1,55 @@
+import Constants from 'expo-constants';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CREDIT_SECTIONS, type Credit } from './credits';
+import { AppText } from '../../ui/app-text';
+import { ListGroup } from '../../ui/list-group';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { ScreenTitle } from '../../ui/screen-title';
+import { SectionHeader } from '../../ui/section-header';
+
+export function AboutScreen(): ReactElement {
+  const version = Constants.expoConfig?.version;
+  return (
+    <Screen>
+      <ScreenHeader title="About and sources" />
+      {/* The content has no control, so a hardware keyboard needs the scroll view itself to take focus. */}
+      <ScreenScrollView tabIndex={0}>
+        <ScreenTitle title="Scripture Study" overline={version && `Version ${version}`} />
+        <AppText variant="secondary">
+          Search, read and reflect, with no connection and no account. What you write and save stays on this phone
+          unless you share it. If you turn on online translations, the app asks its server for the chapters you open.
+        </AppText>
+        {CREDIT_SECTIONS.map(({ title, credits }) => (
+          <Fragment key={title}>
+            <SectionHeader title={title} />
+            <ListGroup>
+              {credits.map((credit) => (
+                <CreditRow key={credit.name} {...credit} />
+              ))}
+            </ListGroup>
+          </Fragment>
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function CreditRow({ name, description, terms }: Credit): ReactElement {
+  return (
+    <View accessible style={styles.credit}>
+      <AppText variant="serifRow">{name}</AppText>
+      <AppText variant="secondary">{description}</AppText>
+      <AppText variant="control" color="accent">
+        {terms}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { gap: 4, paddingHorizontal: 16, paddingVertical: 14 },
+});

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { readSettings, writeSettings } from '../../src/data/settings/settings-store';
+import { pressButton, pressByRole } from '../support/interactions';
+import { renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+it.each([
+  ['switch', 'Daily reminder'],
+  ['button', 'Speech rate'],
+  ['switch', 'Online translations'],
+])('has the %s "%s"', async (role, name) => {
+  await renderApp({ initialUrl: '/settings' });
+
+  expect(screen.getByRole(role, { name })).toBeOnTheScreen();
+});
+
+it('shows the default for an invalid setting, and keeps the valid ones', async () => {
+  const services = await createTestServices();
+  writeSettings(services.keyValueStore, { fontSize: 400, speechRate: 1.5 });
+
+  await renderApp({ initialUrl: '/settings', services });
+
+  expect(screen.getByText('19 pt')).toBeOnTheScreen();
+  expect(screen.getByText('1.5×')).toBeOnTheScreen();
+});
+
+it('stores a reader default from the text sheet', async () => {
+  const { keyValueStore } = await renderApp({ initialUrl: '/settings' });
+  await pressButton('Text and appearance');
+
+  await pressByRole('radio', 'Dark');
+
+  expect(readSettings(keyValueStore).appearance).toBe('dark');
+});
+
+it.each([
+  ['Back up and restore', '/backup'],
+  ['About and sources', '/about'],
+])('opens "%s"', async (title, expectedPath) => {
+  await renderApp({ initialUrl: '/settings' });
+
+  await pressButton(title);
+
+  expect(screen).toHavePathname(expectedPath);
+});
+
+it('credits every source on About', async () => {
+  const sourceNames = [
+    'American Standard Version',
+    'King James Version',
+    'World English Bible',
+    'Treasury of Scripture Knowledge',
+    'Nave’s Topical Bible',
+    'SCOWL word lists',
+    'Literata',
+    'Inter',
+    'Lucide',
+  ];
+
+  await renderApp({ initialUrl: '/about' });
+
+  expect(sourceNames.filter((name) => screen.queryByText(name) === null)).toEqual([]);
+});
