@@ -1,0 +1,44 @@
+import type BetterSqlite3 from 'better-sqlite3';
+
+import { readKjvVerses, readWebVerses, type SourceVerse } from '../../../server/sources';
+import { splitWords, type Word } from '../../../src/domain/search/normalizer';
+import { encodeVerseId } from '../../../src/domain/verse-id';
+import { getBundledVerseId } from '../../../src/domain/versification';
+
+export interface Wording {
+  text: string;
+  words: Word[];
+}
+
+/** One bundled verse in each indexed translation. A translation that lacks the verse has an empty wording. */
+export interface ParallelVerse {
+  verseId: number;
+  asv: Wording;
+  kjv: Wording;
+  web: Wording;
+}
+
+/** Returns every bundled verse in canonical order. */
+export function readCorpus(connection: BetterSqlite3.Database): ParallelVerse[] {
+  const kjvTexts = mapTextsByBundledId('kjv', readKjvVerses());
+  const webTexts = mapTextsByBundledId('web', readWebVerses());
+  const rows = connection.prepare<[], { id: number; text: string }>('SELECT id, text FROM verses ORDER BY id').all();
+  return rows.map(({ id, text }) => ({
+    verseId: id,
+    asv: createWording(text),
+    kjv: createWording(kjvTexts.get(id) ?? ''),
+    web: createWording(webTexts.get(id) ?? ''),
+  }));
+}
+
+export function listWordings({ asv, kjv, web }: ParallelVerse): Wording[] {
+  return [asv, kjv, web];
+}
+
+function mapTextsByBundledId(translationId: string, verses: readonly SourceVerse[]): Map<number, string> {
+  return new Map(verses.map((verse) => [getBundledVerseId(translationId, encodeVerseId(verse)), verse.text]));
+}
+
+function createWording(text: string): Wording {
+  return { text, words: splitWords(text) };
+}

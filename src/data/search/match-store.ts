@@ -1,0 +1,56 @@
+import { analyzeQuery } from './lexicon-store';
+import { loadPostingLists } from './posting-list-store';
+import { getVerseTable } from './verse-table-store';
+import { findMatchSet, rankMatches } from '../../domain/search/match-evaluation';
+import { buildMatchPlan, listClauseTerms } from '../../domain/search/match-plan';
+import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
+import { MAX_RANKED_MATCH_COUNT, type SearchMatches, type VerseResult } from '../../domain/search/search-result';
+import { buildHighlightPattern, buildSnippet } from '../../domain/search/snippet';
+import { countVersesByBook, createFilterSet, getVerseId } from '../../domain/search/verse-table';
+import type { SqlExecutor } from '../../services/database';
+import { listVerses } from '../verses/verse-store';
+
+export const SEARCH_PAGE_SIZE = 30;
+
+/** Finds, counts and orders the matches in two statements. A query that is not `valid` has none. */
+export async function findMatches(executor: SqlExecutor, request: SearchRequest): Promise<SearchMatches> {
+  const query = getQueryStatus(request.query) === 'valid' ? request.query : '';
+  const verseTable = await getVerseTable(executor);
+  const { terms, lexicon } = await analyzeQuery(executor, query);
+  const plan = buildMatchPlan(terms, lexicon);
+  const postingLists = await loadPostingLists(executor, plan.requiredClauses.flatMap(listClauseTerms), [
+    ...plan.excludedClauses.flatMap(listClauseTerms),
+    ...plan.typedOrderTerms,
+    ...plan.typedFormTerms,
+  ]);
+
+  const unfilteredSet = findMatchSet(plan, postingLists);
+  const matchSet = createFilterSet(verseTable, request).intersection(unfilteredSet);
+  const verseIndexes =
+    request.sortOrder === 'bibleOrder'
+      ? matchSet.array()
+      : rankMatches(matchSet, plan, postingLists, MAX_RANKED_MATCH_COUNT);
+  return {
+    request,
+    totalCount: matchSet.size(),
+    bookCounts: countVersesByBook(verseTable, unfilteredSet),
+    verseIds: verseIndexes.map((verseIndex) => getVerseId(verseTable, verseIndex)),
+    highlightPattern: buildHighlightPattern(plan.requiredClauses.flatMap((clause) => clause.spellings)),
+  };
+}
+
+/** Loads the page of `matches` that starts at `offset`. */
+export function listMatchPage(executor: SqlExecutor, matches: SearchMatches, offset: number): Promise<VerseResult[]> {
+  const verseIds = matches.verseIds.slice(offset, offset + SEARCH_PAGE_SIZE);
+  return listVerseResults(executor, verseIds, matches.highlightPattern);
+}
+
+export async function listVerseResults(
+  executor: SqlExecutor,
+  verseIds: readonly number[],
+  highlightPattern: RegExp | null,
+): Promise<VerseResult[]> {
+  if (verseIds.length === 0) return [];
+  const verses = await listVerses(executor, verseIds);
+  return verses.map(({ id, text }) => ({ verseId: id, snippet: buildSnippet(text, highlightPattern) }));
+}

@@ -1,0 +1,39 @@
+import type { SearchRequest } from './search-request';
+import type { Snippet } from './snippet';
+
+/** Best match order stops here. Bible order has no limit. */
+export const MAX_RANKED_MATCH_COUNT = 500;
+
+/** Verses are suggested when a search has fewer matches than this. */
+export const SUGGESTION_MATCH_THRESHOLD = 10;
+
+export interface SearchMatches {
+  request: SearchRequest;
+  /** The number of matches that pass the filter. It can exceed the length of `verseIds`. */
+  totalCount: number;
+  /** The number of matches in each book, at index `bookId - 1`. It ignores the filter. */
+  bookCounts: readonly number[];
+  /** The matches in the requested order. */
+  verseIds: readonly number[];
+  /** Finds the matched words in a verse. Null when the query has no words. */
+  highlightPattern: RegExp | null;
+}
+
+export interface VerseResult {
+  verseId: number;
+  snippet: Snippet;
+}
+
+/** The words that the ASV uses in place of `typedWord`, each with the query that results from the replacement. */
+export interface WordAlternatives {
+  typedWord: string;
+  replacements: { word: string; query: string }[];
+}
+
+export interface SearchSuggestions {
+  /** Verses that resemble the query, best first. None of them is a match. */
+  verses: VerseResult[];
+  /** The query with its misspelled words corrected. */
+  correctedQuery: string | null;
+  wordAlternatives: WordAlternatives[];
+}

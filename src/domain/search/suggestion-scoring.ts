@@ -1,0 +1,141 @@
+import { sumBy } from 'es-toolkit/math';
+import { TypedFastBitSet } from 'typedfastbitset';
+
+import type { Feature } from './suggestion-features';
+
+export interface Candidate {
+  verseIndex: number;
+  score: number;
+}
+
+export interface VerseStatistics {
+  wordCount: number;
+  /** From 0 to 100. */
+  popularity: number;
+}
+
+/** What `lemmas_fts` returned for the expressions of the features. */
+export interface FeatureMatches {
+  verseIndexesByExpression: ReadonlyMap<string, readonly number[]>;
+  /** The number of verses in the index. */
+  verseCount: number;
+}
+
+/** The score that one feature adds to each of `verseIndexes`. */
+interface Credit {
+  verseIndexes: readonly number[];
+  score: number;
+}
+
+export const MAX_SUGGESTION_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 300;
+
+const FEATURE_WEIGHTS: Record<Feature['kind'], number> = {
+  word: 1,
+  functionWord: 0.5,
+  pair: 0.25,
+  triple: 0.1,
+  nearbyPair: 0.2,
+};
+
+/** The share of a word's score that a verse earns when only the verse before or after it has the word. */
+const NEIGHBOR_WEIGHT = 0.35;
+const RELATED_WORD_WEIGHT = 0.9;
+const MAX_INVERSE_FREQUENCY = 8;
+
+/** A verse is not suggested below this share of the score of the query's words. This rejects nonsense. */
+const MIN_COVERAGE = 0.35;
+
+/** A verse is not suggested below this share of the best verse's score. */
+const MIN_RELATIVE_SCORE = 0.5;
+
+const MAX_POPULARITY_BOOST = 0.55;
+const LENGTH_PENALTY_EXPONENT = 0.14;
+
+/** Scores the members of `allowedSet` by the features that they have, and returns the best, in order. */
+export function findCandidates(
+  features: readonly Feature[],
+  matches: FeatureMatches,
+  allowedSet: TypedFastBitSet,
+): Candidate[] {
+  const scores = new Float32Array(matches.verseCount);
+  const matchedSet = new TypedFastBitSet();
+  for (const feature of features) {
+    const creditedSet = new TypedFastBitSet();
+    for (const credit of listCredits(feature, matches)) addCredit(scores, credit, creditedSet);
+    // A neighbor's word raises a verse's score, but does not make the verse a candidate.
+    matchedSet.union(creditedSet);
+    if (feature.kind === 'word') addCredit(scores, createNeighborCredit(feature, matches), creditedSet);
+  }
+
+  const wordFeatures = features.filter(({ kind }) => kind === 'word' || kind === 'functionWord');
+  const minScore = MIN_COVERAGE * sumBy(wordFeatures, (feature) => getFeatureScore(feature, matches));
+  const candidates: Candidate[] = [];
+  matchedSet.intersection(allowedSet).forEach((verseIndex) => {
+    const score = scores[verseIndex] ?? 0;
+    if (score >= minScore) candidates.push({ verseIndex, score });
+  });
+  return candidates.sort(compareCandidates).slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** Returns the verse indexes to suggest, best first. Well-known verses and short verses move up. */
+export function rankCandidates(candidates: readonly (Candidate & VerseStatistics)[]): number[] {
+  const rankedCandidates = candidates
+    .map(({ verseIndex, score, popularity, wordCount }) => {
+      const popularityFactor = 1 + (MAX_POPULARITY_BOOST * popularity) / 100;
+      return { verseIndex, score: (score * popularityFactor) / wordCount ** LENGTH_PENALTY_EXPONENT };
+    })
+    .sort(compareCandidates)
+    .slice(0, MAX_SUGGESTION_COUNT);
+  const minScore = MIN_RELATIVE_SCORE * (rankedCandidates[0]?.score ?? 0);
+  return rankedCandidates.filter(({ score }) => score >= minScore).map(({ verseIndex }) => verseIndex);
+}
+
+/** Returns the credits for the typed wording and for each related word, highest first. */
+function listCredits(feature: Feature, matches: FeatureMatches): Credit[] {
+  const typedScore = getFeatureScore(feature, matches);
+  const relatedCredits = feature.relatedWords.map(({ expression, similarity }) => {
+    // A related word that is more common than the typed one is weaker evidence.
+    const relatedScore = Math.min(getInverseFrequency(expression, matches), typedScore);
+    const score = (RELATED_WORD_WEIGHT * similarity * (typedScore + relatedScore)) / 2;
+    return { verseIndexes: getVerseIndexes(expression, matches), score };
+  });
+  const typedCredit = { verseIndexes: getVerseIndexes(feature.expression, matches), score: typedScore };
+  return [typedCredit, ...relatedCredits.sort((left, right) => right.score - left.score)];
+}
+
+function createNeighborCredit(feature: Feature, matches: FeatureMatches): Credit {
+  const verseIndexes: number[] = [];
+  for (const verseIndex of getVerseIndexes(feature.expression, matches)) {
+    if (verseIndex > 0) verseIndexes.push(verseIndex - 1);
+    if (verseIndex < matches.verseCount - 1) verseIndexes.push(verseIndex + 1);
+  }
+  return { verseIndexes, score: NEIGHBOR_WEIGHT * getFeatureScore(feature, matches) };
+}
+
+/** Credits each verse that is not yet in `creditedSet`, so that a feature counts once. */
+function addCredit(scores: Float32Array, { verseIndexes, score }: Credit, creditedSet: TypedFastBitSet): void {
+  for (const verseIndex of verseIndexes) {
+    // `checkedAdd` would do both steps, but in typedfastbitset 0.8.0 it loses the bit when the set grows.
+    if (creditedSet.has(verseIndex)) continue;
+    creditedSet.add(verseIndex);
+    scores[verseIndex] = (scores[verseIndex] ?? 0) + score;
+  }
+}
+
+function getFeatureScore({ kind, expression }: Feature, matches: FeatureMatches): number {
+  return FEATURE_WEIGHTS[kind] * getInverseFrequency(expression, matches);
+}
+
+function getInverseFrequency(expression: string, matches: FeatureMatches): number {
+  const matchCount = getVerseIndexes(expression, matches).length;
+  return Math.min(Math.log(matches.verseCount / (matchCount + 1)), MAX_INVERSE_FREQUENCY);
+}
+
+function getVerseIndexes(expression: string, { verseIndexesByExpression }: FeatureMatches): readonly number[] {
+  return verseIndexesByExpression.get(expression) ?? [];
+}
+
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return right.score - left.score || left.verseIndex - right.verseIndex;
+}
