@@ -1,8 +1,8 @@
 import type { Pool, QueryResultRow } from 'pg';
 
-import type { Translation, TranslationVerse } from '../src/domain/translation-contract';
 import { HttpError } from './http-error';
 import type { TranslationStore } from './translation-store';
+import type { Translation, TranslationVerse } from '../src/domain/translation-contract';
 
 export function createPostgresTranslationStore(pool: Pool): TranslationStore {
   return {

@@ -8,8 +8,6 @@ import { buildApp } from '../../server/app';
 import { HttpError } from '../../server/http-error';
 import { chapterRequestSchema } from '../../src/domain/translation-contract';
 
-export const FAKE_TRANSLATIONS_PORT = 8787;
-
 /** `empty-chapter` and `wrong-chapter` are for chapter requests. The others apply to any request. */
 export type ServerFault =
   | 'no-response'

@@ -1,4 +1,5 @@
-import { FAKE_TRANSLATIONS_PORT, startFakeTranslationsServer } from './fake-translations-server';
+import { FAKE_TRANSLATIONS_PORT } from '../ports';
+import { startFakeTranslationsServer } from './fake-translations-server';
 
 startFakeTranslationsServer({ port: FAKE_TRANSLATIONS_PORT })
   .then(({ baseUrl }) => console.log(`Fake translations server listening at ${baseUrl}`))

@@ -1,6 +1,12 @@
 import { writeSettings } from '../../src/data/settings/settings-store';
+import { pressButton, pressByRole } from '../support/interactions';
 import { createUserDatabasePath } from '../support/test-database';
 import { createTestServices, type TestServices } from '../support/test-services';
+
+// The words that tell John 3:16 apart in each translation.
+export const ASV_TEXT = /whosoever believeth on him should not perish/;
+export const KJV_TEXT = /but have everlasting life/;
+export const WEB_TEXT = /he gave his one and only Son/;
 
 /** Creates the services of a connected device with online translations on and `translationId` selected. */
 export async function createOnlineServices(translationId = 'asv'): Promise<TestServices> {
@@ -8,4 +14,9 @@ export async function createOnlineServices(translationId = 'asv'): Promise<TestS
   services.networkMonitor.setOnline(true);
   writeSettings(services.keyValueStore, { onlineTranslations: true, translationId });
   return services;
+}
+
+export async function selectTranslation(name: string): Promise<void> {
+  await pressButton(/^Translation:/);
+  await pressByRole('radio', name);
 }

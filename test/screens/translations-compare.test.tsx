@@ -1,19 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
+import { ASV_TEXT, createOnlineServices, KJV_TEXT, WEB_TEXT } from './translation-fixtures';
 import { pressButton, runAction } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
-import { createOnlineServices } from './translation-fixtures';
 
 const JOHN_3_16_URL = '/compare?verseIds=43003016';
-const ASV_TEXT = /whosoever believeth on him should not perish/;
-const KJV_TEXT = /but have everlasting life/;
-const WEB_TEXT = /his one and only Son/;
 
 it.each([ASV_TEXT, KJV_TEXT, WEB_TEXT])('shows the verse in each translation: %s', async (text) => {
   await renderApp({ initialUrl: JOHN_3_16_URL, services: await createOnlineServices() });
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('opens from Verse Actions with the selection', async () => {
+  await renderApp({ initialUrl: '/read/43/3?verse=16', services: await createOnlineServices() });
+  await pressButton(/^Verse 16\b/);
+
+  await pressButton('Compare translations');
+
+  expect(await screen.findByText(WEB_TEXT)).toBeOnTheScreen();
 });
 
 it.each(['ASV', 'WEB'])('says that the %s omits the verse', async (label) => {

@@ -1,9 +1,9 @@
+import { startServerProcess } from './support/server-process';
+import { createTemporaryDatabase } from './support/temporary-database';
 import { startFakeTranslationsServer } from '../../dev/translations-server/fake-translations-server';
 import { BOOKS } from '../../src/domain/books';
 import { chapterResponseSchema, errorResponseSchema } from '../../src/domain/translation-contract';
 import { createHttpTranslationSource } from '../../src/services/http-translation-source';
-import { startServerProcess } from './support/server-process';
-import { createTemporaryDatabase } from './support/temporary-database';
 
 interface ServerUnderTest {
   baseUrl: string;
