@@ -15,8 +15,8 @@ import { VerseSpans } from '../../ui/verse-spans';
 
 const [DAWN_BACKGROUND] = ART_BACKGROUNDS;
 const ART_ASPECT_RATIO = 350 / 322;
-/** The part of the scenery's height that is below the horizon. */
-const HORIZON_FRACTION = 0.8;
+/** The part of the height of the scenery that the hills and the disc occupy. Text stays above it. */
+const HORIZON_FRACTION = 0.88;
 /** A longer verse is set in smaller type, so that the card fits on a small phone. */
 const MAX_LARGE_TEXT_LENGTH = 125;
 

@@ -1,5 +1,3 @@
-import { beforeAll, describe, expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import { listVerses } from '../../../src/data/verses/verse-store';
 import { getBook } from '../../../src/domain/books';

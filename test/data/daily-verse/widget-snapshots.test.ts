@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import { listWidgetSnapshots } from '../../../src/data/daily-verse/widget-snapshots';
 

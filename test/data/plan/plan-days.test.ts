@@ -1,5 +1,3 @@
-import { beforeAll, describe, expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import { listVerses, listVersesInRanges } from '../../../src/data/verses/verse-store';
 import { PLAN_DAYS } from '../../../src/domain/plan/plan-days';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { getDailyVerseId, listDailyVerses } from '../../../src/domain/daily-verse/daily-verse';
 import { REFLECTION_POOL } from '../../../src/domain/daily-verse/reflection-pool';
 import { formatLocalDate } from '../../../src/domain/local-date';

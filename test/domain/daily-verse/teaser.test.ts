@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { buildTeaser } from '../../../src/domain/daily-verse/teaser';
 
 describe('buildTeaser', () => {

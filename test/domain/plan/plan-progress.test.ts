@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { PLAN_DAYS } from '../../../src/domain/plan/plan-days';
 import { listPassageKeys, type PassageKey } from '../../../src/domain/plan/plan-passage';
 import {

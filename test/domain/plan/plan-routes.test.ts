@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { buildPassagePath } from '../../../src/domain/plan/plan-routes';
 
 describe('buildPassagePath', () => {

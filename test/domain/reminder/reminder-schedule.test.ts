@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { buildReminders, type ReminderPreferences } from '../../../src/domain/reminder/reminder-schedule';
 
 const PREFERENCES: ReminderPreferences = { reminderEnabled: true, reminderTime: '07:30', reminderShowsVerse: true };
