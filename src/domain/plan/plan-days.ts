@@ -254,7 +254,7 @@ export const PLAN_DAYS: readonly PlanDay[] = [
   {
     day: 23,
     title: 'He is risen',
-    readingMinutes: 10,
+    readingMinutes: 11,
     passages: [
       { bookId: 42, chapter: 24, fromVerse: null, toVerse: null }, // Luke
       { bookId: 43, chapter: 20, fromVerse: null, toVerse: null }, // John
