@@ -1,3 +1,4 @@
+import { getVerseIndex } from './reader/chapter-verses';
 import type { Verse } from './verse';
 
 /** `text` is empty for a verse that the translation omits. Playback skips it. */
@@ -5,11 +6,9 @@ export type SpokenVerse = Pick<Verse, 'id' | 'text'>;
 
 // These functions use list order, because bundled ids do not ascend in every translation's chapter.
 
-/** Returns the verse with `verseId`, or the next one with text when it is omitted. */
+/** Returns the first verse with text at or after `verseId`. */
 export function findStartVerse(verses: readonly SpokenVerse[], verseId: number): SpokenVerse | null {
-  const verse = verses.find(({ id }) => id === verseId);
-  if (!verse) return null;
-  return hasText(verse) ? verse : findNextVerse(verses, verse);
+  return verses.slice(getVerseIndex(verses, verseId)).find(hasText) ?? null;
 }
 
 export function findNextVerse(verses: readonly SpokenVerse[], currentVerse: SpokenVerse | null): SpokenVerse | null {

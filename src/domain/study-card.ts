@@ -1,22 +1,22 @@
-import { joinStyledTexts, type StyledText } from './text-segments';
+import type { StyledText } from './text-segments';
 import { formatTranslationReference, type TranslationPassage } from './translation-passage';
-import { formatTranslationLabel, type ChapterVerse } from './verse';
+import { formatTranslationLabel } from './verse';
+import { joinVerses } from './verse-joining';
 
-// Every length in this file is in pixels of the shared image.
+// Positions and sizes in this file are in pixels of the shared image.
 
 export const CARD_SIZE = { width: 1080, height: 1350 };
 
-/** Holds the verses and the caption. Below it, the Pasture gradient gives white text less than 4.5:1 contrast. */
+/** Holds the verses and the caption. It ends just above where white text on Pasture falls below 4.5:1 contrast. */
 export const CARD_TEXT_AREA = { left: 76, top: 90, width: 928, height: 756 };
 
-/** In characters. The longest verse, Esther 8:9, has about 530. */
+/** In characters. The longest verse, Esther 8:9, has 526. */
 export const MAX_CARD_TEXT_LENGTH = 700;
 
 const MAX_FONT_SIZE = 72;
 /** The share of the text area that one character uses, in square em, including line spacing and the caption. */
 const AREA_PER_CHARACTER = 0.92;
 
-const GAP_MARKER: StyledText = { text: '…', italicRanges: [] };
 /** The space before a last word of up to 6 characters. */
 const LAST_SHORT_WORD_SEPARATOR = / (?=\S{1,6}$)/;
 const NO_BREAK_SPACE = '\u00A0';
@@ -39,15 +39,6 @@ export function buildCardContent({ translationId, verses }: TranslationPassage):
     caption,
     fileName: `${caption.toLowerCase().replace(/\W+/g, '-')}.png`,
   };
-}
-
-function joinVerses(verses: readonly ChapterVerse[]): StyledText {
-  const parts = verses.flatMap((verse, index) => {
-    const previousVerse = verses[index - 1];
-    const followsGap = previousVerse !== undefined && verse.verseNumber !== previousVerse.verseNumber + 1;
-    return followsGap ? [GAP_MARKER, verse] : [verse];
-  });
-  return joinStyledTexts(parts);
 }
 
 /** Returns the font size at which `characterCount` characters of average width fill the text area. */

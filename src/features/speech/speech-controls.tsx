@@ -55,7 +55,7 @@ export function SpeechControls({ playback }: { playback: SpeechPlayback }): Reac
       <View style={styles.trailing}>
         <IconButton icon={X} label="Stop listening" onPress={playback.stopPlayback} />
       </View>
-      {isRateSheetOpen && <SpeechRateSheet onClose={() => setIsRateSheetOpen(false)} />}
+      {isRateSheetOpen && <SpeechRateSheet backdrop="transparent" onClose={() => setIsRateSheetOpen(false)} />}
     </View>
   );
 }

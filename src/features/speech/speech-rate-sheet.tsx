@@ -6,19 +6,21 @@ import { useSetting, useUpdateSettings } from '../../data/settings/settings-quer
 import { SPEECH_RATE_RANGE } from '../../domain/settings';
 import { formatSpeechRate } from '../../domain/speech';
 import { Icon } from '../../ui/icon';
+import type { Backdrop } from '../../ui/overlay';
 import { Sheet } from '../../ui/sheet';
 import { SliderField } from '../../ui/slider-field';
 
 interface SpeechRateSheetProps extends PropsWithChildren {
+  backdrop?: Backdrop;
   onClose: () => void;
 }
 
 /** Edits the stored speech rate. `children` follow the slider. */
-export function SpeechRateSheet({ onClose, children }: SpeechRateSheetProps): ReactElement {
+export function SpeechRateSheet({ backdrop, onClose, children }: SpeechRateSheetProps): ReactElement {
   const rate = useSetting('speechRate');
   const updateSettings = useUpdateSettings();
   return (
-    <Sheet title="Speech rate" onClose={onClose}>
+    <Sheet title="Speech rate" backdrop={backdrop} onClose={onClose}>
       <SliderField
         label="Speed"
         value={rate}

@@ -1,5 +1,5 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,7 @@ export function SpeechSampleSheet({ onClose }: { onClose: () => void }): ReactEl
     <SpeechRateSheet onClose={onClose}>
       <Button
         variant="secondary"
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? CircleStop : CirclePlay}
         label={isPlaying ? 'Stop the sample' : 'Play a sample'}
         onPress={isPlaying ? stopPlayback : () => playFromVerse(SAMPLE_VERSE_ID)}
         style={styles.sampleButton}

@@ -13,7 +13,7 @@ interface CardTextProps {
 
 const LINE_SPACING = 1.42;
 const FONT_SIZE_STEP_PIXELS = 2;
-/** Layout rounds each edge to the pixel grid, and the preview rounds heights to whole points. */
+/** `onLayout` reports a rounded height. */
 const ROUNDING_TOLERANCE_POINTS = 1;
 
 /**
