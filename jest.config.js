@@ -1,4 +1,9 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const expoPreset = require('jest-expo/jest-preset');
+
+// These packages are ES modules, so they join the preset's list of packages that Babel transforms.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(lucide-react-native|bible-passage-reference-parser|'),
+);
 
 // Workers inherit the time zone. This one has daylight saving time and a negative UTC offset, which expose date errors.
 process.env.TZ = 'America/New_York';
@@ -7,6 +12,7 @@ function createNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
+    transformIgnorePatterns,
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
   };
 }
@@ -20,9 +26,7 @@ function createPhoneProject(platform, otherPlatform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-react-native.ts'],
     // lucide-react-native exports .mjs files under the react-native condition.
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(lucide-react-native|'),
-    ),
+    transformIgnorePatterns,
   };
 }
 

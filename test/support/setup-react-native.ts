@@ -15,11 +15,13 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 
-// expo-router's testing library installs this mock, which lacks useReducedMotion and isSharedValue.
+// expo-router's testing library installs this mock, in which these exports are missing or not callable.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
   isSharedValue: () => false,
+  useAnimatedRef: () => () => {},
+  useComposedEventHandler: () => () => {},
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 

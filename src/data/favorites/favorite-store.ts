@@ -1,10 +1,10 @@
 import type { Favorite } from '../../domain/annotations';
+import type { Verse } from '../../domain/verse';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
 import { PAGE_SIZE } from '../pagination';
 import { selectCount } from '../select-count';
 import { listVerses } from '../verses/verse-store';
-import type { Verse } from '../../domain/verse';
 
 /** A verse that is already a favorite keeps its source and date. */
 export async function insertFavorites(executor: SqlExecutor, favorites: readonly Favorite[]): Promise<void> {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { buildLessonPath } from './lesson-routes';
 import { LessonTitleDialog } from './lesson-title-dialog';
@@ -18,7 +19,6 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useContentPadding } from '../../ui/screen-scroll-view';
-import { StyleSheet } from 'react-native';
 
 export function LessonListScreen(): ReactElement {
   const { data: lessons } = useLessonSummaries();

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { HandoutSheet } from './handout-sheet';
+import { LessonFallback } from './lesson-fallback';
 import { buildAddPassagesPath, lessonParametersSchema } from './lesson-routes';
 import { LessonTitleDialog } from './lesson-title-dialog';
 import { PassageList } from './passage-list';
@@ -19,7 +20,6 @@ import { IconButton } from '../../ui/icon-button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
-import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';

@@ -1,0 +1,1 @@
+export { AddPassagesScreen as default } from '../../../features/lessons';
