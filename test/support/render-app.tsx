@@ -3,7 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { advanceTime } from './interactions';
-import { openInstrumentedDatabase } from './test-database';
+import { createUserDatabasePath, openInstrumentedDatabase } from './test-database';
 import { createTestServices, type TestServices } from './test-services';
 import { StartupGate, type StartupProps } from '../../src/features/shell';
 
