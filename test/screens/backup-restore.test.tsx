@@ -141,7 +141,7 @@ it('asks for permission for a restored reminder on a phone that has not been ask
 it.each([
   ['This file is empty', ''],
   ['This file isn’t a backup', '# My notes'],
-  ['This backup is incomplete', BACKUP_V1_TEXT.slice(0, 900)],
+  ['This backup can’t be read', BACKUP_V1_TEXT.slice(0, 900)],
   ['Update the app first', BACKUP_V1_TEXT.replace('"version": 1', '"version": 2')],
   ['This backup is damaged', BACKUP_V1_TEXT.replace('"purple"', '"orange"')],
 ])('rejects a file with "%s"', async (expectedTitle, pickedText) => {

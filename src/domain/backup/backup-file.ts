@@ -6,7 +6,7 @@ export const MAX_BACKUP_MEGABYTE_COUNT = 50;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;
 
 export type BackupRejection =
-  | { status: 'oversized' | 'empty' | 'foreign' | 'truncated' | 'newerVersion' }
+  | { status: 'oversized' | 'empty' | 'foreign' | 'malformed' | 'newerVersion' }
   /** `path` locates the first invalid value, such as `notes[3].verseId`. */
   | { status: 'invalid'; path: string };
 
@@ -24,7 +24,7 @@ export function parseBackup(text: string): BackupParseResult {
     json = JSON.parse(text);
   } catch {
     // `format` is the first property of the file, so a truncated backup still contains it.
-    return { status: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+    return { status: text.includes(BACKUP_FORMAT) ? 'malformed' : 'foreign' };
   }
   if (!formatSchema.safeParse(json).success) return { status: 'foreign' };
   if (newerVersionSchema.safeParse(json).success) return { status: 'newerVersion' };

@@ -1,6 +1,6 @@
+import { formatFullDate } from './full-date';
 import { escapeMarkdown } from './markdown-escape';
 import type { UserRecords } from './user-records';
-import { formatFullDate } from './full-date';
 import { parseLocalDate } from '../local-date';
 import { formatVerseReference } from '../reference-format';
 import type { Verse } from '../verse';

@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { INITIAL_PROGRESS, type ProgressListener } from '../../data/backup/progress';
 import { Icon } from '../../ui/icon';
@@ -20,21 +20,19 @@ export function ExportRow({ isPending, onExport, ...rowProps }: ExportRowProps):
     onExport(setProgress);
   }
 
-  return (
-    <View>
-      <ListRow {...rowProps} trailing={<Icon icon={Share} color="textMuted" size={18} />} onPress={startExport} />
-      {isPending && (
-        <ProgressBar
-          label="Preparing the file"
-          value={progress.completedStepCount}
-          maxValue={progress.stepCount}
-          style={styles.progress}
-        />
-      )}
-    </View>
+  const trailing = isPending ? (
+    <ProgressBar
+      label="Preparing the file"
+      value={progress.completedStepCount}
+      maxValue={progress.stepCount}
+      style={styles.progress}
+    />
+  ) : (
+    <Icon icon={Share} color="textMuted" size={18} />
   );
+  return <ListRow {...rowProps} trailing={trailing} onPress={startExport} />;
 }
 
 const styles = StyleSheet.create({
-  progress: { position: 'absolute', left: 16, right: 16, bottom: 1 },
+  progress: { width: 56 },
 });

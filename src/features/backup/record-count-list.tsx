@@ -14,7 +14,7 @@ const LIST_LABELS: Record<RecordListName, string> = {
   favorites: 'Saved verses',
   lessons: 'Lessons',
   planProgress: 'Plan checkmarks',
-  historyEntries: 'Chapters opened',
+  historyEntries: 'Reading history',
   recentSearches: 'Recent searches',
   drafts: 'Unsaved drafts',
 };

@@ -16,9 +16,9 @@ export function describeRejection(rejection: BackupRejection, fileName: string):
       title: 'This file isn’t a backup',
       cause: 'isn’t in this app’s backup format (UTF-8 JSON). Choose a file made with “Export backup”.',
     }))
-    .with({ status: 'truncated' }, () => ({
-      title: 'This backup is incomplete',
-      cause: 'was cut short, or edited so that it can’t be read. Download or copy the original again.',
+    .with({ status: 'malformed' }, () => ({
+      title: 'This backup can’t be read',
+      cause: 'is incomplete, or was edited and is no longer valid JSON. Download or copy the original again.',
     }))
     .with({ status: 'newerVersion' }, () => ({
       title: 'Update the app first',

@@ -45,6 +45,7 @@ export function RestoreReport({ result, onRetry, onClose }: RestoreReportProps):
           : 'These were added or updated:'}
       </AppText>
       <RecordCountList counts={changeCounts} />
+      {!isPartial && <AppText variant="secondary">The backup’s settings were applied.</AppText>}
     </DialogPanel>
   );
 }

@@ -40,8 +40,12 @@ it.each(['# My notes', '\uFFFDPNG\r\n', 'null', '[]', '{"version":1,"notes":[]}'
   },
 );
 
-it.each([50, 1_000, -2])('reports a backup that ends at offset %i as truncated', (endOffset) => {
-  expect(parseBackup(BACKUP_V1_TEXT.slice(0, endOffset))).toEqual({ status: 'truncated' });
+it.each([50, 1_000, -2])('reports a backup that is truncated at offset %i as malformed', (endOffset) => {
+  expect(parseBackup(BACKUP_V1_TEXT.slice(0, endOffset))).toEqual({ status: 'malformed' });
+});
+
+it('reports a backup with a trailing comma as malformed', () => {
+  expect(parseBackup(BACKUP_V1_TEXT.replace('"kjv"\n', '"kjv",\n'))).toEqual({ status: 'malformed' });
 });
 
 it('reports a newer version whatever its contents', () => {
