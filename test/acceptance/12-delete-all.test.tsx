@@ -119,6 +119,16 @@ it('removes the data from a list that was loaded earlier', async () => {
   expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
+it('unmounts the other tabs', async () => {
+  await renderAppWithData('/library');
+  await pressTab('Settings');
+  expect(screen.getByText(/^Old Testament/, { includeHiddenElements: true })).toBeTruthy();
+
+  await deleteAllData();
+
+  expect(screen.queryByText(/^Old Testament/, { includeHiddenElements: true })).toBeNull();
+});
+
 it('unmounts a screen below Settings in the stack', async () => {
   await renderAppWithData('/saved');
   await runAction(() => router.push('/settings'));

@@ -43,9 +43,7 @@ function CreditRow({ name, description, terms }: Credit): ReactElement {
     <View accessible style={styles.credit}>
       <AppText variant="serifRow">{name}</AppText>
       <AppText variant="secondary">{description}</AppText>
-      <AppText variant="control" color="accent">
-        {terms}
-      </AppText>
+      <AppText variant="control">{terms}</AppText>
     </View>
   );
 }
