@@ -1,8 +1,8 @@
 import { findBook, getBook } from '../books';
-import { formatChapterReference } from '../reference-format';
+import { formatChapterBookName } from '../reference-format';
 import type { ChapterLocation } from '../verse-id';
 
-const MAX_UNABBREVIATED_NAME_LENGTH = 7;
+const MAX_UNABBREVIATED_NAME_LENGTH = 5;
 
 /** Returns null for Genesis 1. */
 export function getPreviousChapter({ bookId, chapter }: ChapterLocation): ChapterLocation | null {
@@ -19,8 +19,8 @@ export function getNextChapter({ bookId, chapter }: ChapterLocation): ChapterLoc
 }
 
 /** Formats "Luke 24", or "1 Thess 4" for a long book name. */
-export function formatShortChapterReference(location: ChapterLocation): string {
-  const { name, abbrev } = getBook(location.bookId);
-  if (name.length <= MAX_UNABBREVIATED_NAME_LENGTH) return formatChapterReference(location);
-  return `${abbrev.replace(/^(\d)/, '$1 ')} ${location.chapter}`;
+export function formatShortChapterReference({ bookId, chapter }: ChapterLocation): string {
+  const name = formatChapterBookName(bookId);
+  const abbreviation = getBook(bookId).abbrev.replace(/^(\d)/, '$1 ');
+  return `${name.length <= MAX_UNABBREVIATED_NAME_LENGTH ? name : abbreviation} ${chapter}`;
 }

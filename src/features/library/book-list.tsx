@@ -7,7 +7,8 @@ import { formatCount } from '../../domain/count-format';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { useNarrowLayout } from '../../ui/use-narrow-layout';
 
 interface BookListProps {
   testament: Testament;
@@ -15,19 +16,26 @@ interface BookListProps {
   onBookPress: (book: Book) => void;
 }
 
-function createTestamentOption(testament: Testament): SegmentOption<Testament> {
+const TESTAMENTS: readonly Testament[] = ['OT', 'NT'];
+/** A narrower list has no room for the book counts in the segment labels. */
+const BOOK_COUNT_MIN_WIDTH = 310;
+
+function formatTestamentWithCount(testament: Testament): string {
   const bookCount = BOOKS.filter((book) => book.testament === testament).length;
-  return { value: testament, label: `${TESTAMENT_NAMES[testament]} · ${bookCount}` };
+  return `${TESTAMENT_NAMES[testament]} · ${bookCount}`;
 }
 
-const TESTAMENT_OPTIONS = [createTestamentOption('OT'), createTestamentOption('NT')];
-
 export function BookList({ testament, onTestamentChange, onBookPress }: BookListProps): ReactElement {
+  const { isNarrow, onLayout } = useNarrowLayout(BOOK_COUNT_MIN_WIDTH);
+  const testamentOptions = TESTAMENTS.map((value) => ({
+    value,
+    label: isNarrow ? TESTAMENT_NAMES[value] : formatTestamentWithCount(value),
+  }));
   return (
-    <View>
+    <View onLayout={onLayout}>
       <SegmentedControl
         label="Testament"
-        options={TESTAMENT_OPTIONS}
+        options={testamentOptions}
         value={testament}
         onValueChange={onTestamentChange}
       />

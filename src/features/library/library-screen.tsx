@@ -10,6 +10,7 @@ import { useServices } from '../../services/services-context';
 import { Screen } from '../../ui/screen';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { ScreenTitle } from '../../ui/screen-title';
+import { ColorSchemeProvider } from '../../ui/theme';
 
 function getInitialTestament(readingPosition: number | null): Testament {
   return readingPosition === null ? 'OT' : getBook(decodeVerseId(readingPosition).bookId).testament;
@@ -23,7 +24,10 @@ export function LibraryScreen(): ReactElement {
     <Screen>
       <ScreenScrollView>
         <ScreenTitle title="Library" isTabRoot />
-        <ContinueReadingCard />
+        {/* The dark scheme's accent is too bright for a surface of this size. */}
+        <ColorSchemeProvider value="light">
+          <ContinueReadingCard />
+        </ColorSchemeProvider>
         <BookList
           testament={testament}
           onTestamentChange={setTestament}

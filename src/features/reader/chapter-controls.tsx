@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { replaceChapter } from './replace-chapter';
+import { useReplaceChapter } from './use-replace-chapter';
 import {
   formatShortChapterReference,
   getNextChapter,
@@ -46,6 +46,7 @@ interface AdjacentChapterButtonProps {
 }
 
 function AdjacentChapterButton({ direction, location }: AdjacentChapterButtonProps): ReactElement {
+  const replaceChapter = useReplaceChapter();
   if (!location) return <View style={styles.button} />;
   const { label, icon, flexDirection } = DIRECTIONS[direction];
   return (
@@ -70,6 +71,6 @@ function AdjacentChapterButton({ direction, location }: AdjacentChapterButtonPro
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center' },
+  button: { flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center', gap: 2 },
   label: { flexShrink: 1 },
 });

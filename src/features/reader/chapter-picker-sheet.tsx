@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { replaceChapter } from './replace-chapter';
+import { useReplaceChapter } from './use-replace-chapter';
 import { getBook, type Book } from '../../domain/books';
 import type { ChapterLocation } from '../../domain/verse-id';
 import { Button } from '../../ui/button';
@@ -16,9 +16,11 @@ interface ChapterPickerSheetProps {
 
 /** Opens on the chapters of the current book, with a button that lists all books. */
 export function ChapterPickerSheet({ currentLocation, onClose }: ChapterPickerSheetProps): ReactElement {
+  const replaceChapter = useReplaceChapter();
   const currentBook = getBook(currentLocation.bookId);
   const [book, setBook] = useState<Book | null>(currentBook);
   const [testament, setTestament] = useState(currentBook.testament);
+  const title = book?.name ?? 'Books';
 
   function handleChapterPress(location: ChapterLocation): void {
     onClose();
@@ -26,7 +28,7 @@ export function ChapterPickerSheet({ currentLocation, onClose }: ChapterPickerSh
   }
 
   return (
-    <Sheet title={book?.name ?? 'Books'} hasFixedHeight onClose={onClose}>
+    <Sheet title={title} contentKey={title} hasFixedHeight onClose={onClose}>
       {book ? (
         <>
           <Button

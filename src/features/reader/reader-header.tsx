@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChapterPickerSheet } from './chapter-picker-sheet';
 import { TextSettingsControls } from './text-settings/text-settings-controls';
 import type { DisplayedChapter } from '../../data/translations/use-displayed-chapter';
+import { formatShortChapterReference } from '../../domain/reader/chapter-navigation';
 import { formatChapterReference } from '../../domain/reference-format';
 import type { ChapterLocation } from '../../domain/verse-id';
 import { AppText } from '../../ui/app-text';
@@ -13,6 +14,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { MIN_TOUCH_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useNarrowLayout } from '../../ui/use-narrow-layout';
 import { TranslationSelector } from '../translations';
 
 interface ReaderHeaderProps {
@@ -23,8 +25,12 @@ interface ReaderHeaderProps {
 
 type SheetName = 'chapter-picker' | 'text-settings';
 
+/** In a narrower header, a long book name pushes the chapter number out of its chip. */
+const FULL_REFERENCE_MIN_WIDTH = 370;
+
 export function ReaderHeader({ location, displayedChapter, onSheetOpen }: ReaderHeaderProps): ReactElement {
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const { isNarrow, onLayout } = useNarrowLayout(FULL_REFERENCE_MIN_WIDTH);
   const reference = formatChapterReference(location);
 
   function openSheet(sheetName: SheetName): void {
@@ -37,30 +43,32 @@ export function ReaderHeader({ location, displayedChapter, onSheetOpen }: Reader
   }
 
   return (
-    <ScreenHeader
-      trailing={
-        <Touchable aria-label="Text settings" onPress={() => openSheet('text-settings')} style={styles.textButton}>
-          <AppText variant="serifRow" maxFontSizeMultiplier={1.3}>
-            Aa
-          </AppText>
-        </Touchable>
-      }
-    >
-      <Chip
-        label={reference}
-        labelVariant="button"
-        aria-label={`${reference}, choose a chapter`}
-        trailingIcon={ChevronDown}
-        onPress={() => openSheet('chapter-picker')}
-      />
-      <TranslationSelector displayedChapter={displayedChapter} />
-      {openSheetName === 'chapter-picker' && <ChapterPickerSheet currentLocation={location} onClose={closeSheet} />}
-      {openSheetName === 'text-settings' && (
-        <Sheet title="Text" backdrop="transparent" onClose={closeSheet}>
-          <TextSettingsControls />
-        </Sheet>
-      )}
-    </ScreenHeader>
+    <View onLayout={onLayout}>
+      <ScreenHeader
+        trailing={
+          <Touchable aria-label="Text settings" onPress={() => openSheet('text-settings')} style={styles.textButton}>
+            <AppText variant="serifRow" maxFontSizeMultiplier={1.3}>
+              Aa
+            </AppText>
+          </Touchable>
+        }
+      >
+        <Chip
+          label={isNarrow ? formatShortChapterReference(location) : reference}
+          labelVariant="button"
+          aria-label={`${reference}, choose a chapter`}
+          trailingIcon={ChevronDown}
+          onPress={() => openSheet('chapter-picker')}
+        />
+        <TranslationSelector displayedChapter={displayedChapter} />
+        {openSheetName === 'chapter-picker' && <ChapterPickerSheet currentLocation={location} onClose={closeSheet} />}
+        {openSheetName === 'text-settings' && (
+          <Sheet title="Text" backdrop="transparent" onClose={closeSheet}>
+            <TextSettingsControls />
+          </Sheet>
+        )}
+      </ScreenHeader>
+    </View>
   );
 }
 

@@ -1,10 +1,8 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getTopRowIndex, revealRow, scrollRowToTop, type VerseListHandle } from './list-scrolling';
 import { getVerseIndex } from '../../../domain/reader/chapter-verses';
-import type { ScrollAlignment } from '../../../domain/reader/scroll-offset';
 import type { ChapterVerse } from '../../../domain/verse';
 import type { ReaderTypography } from '../text-settings/use-reader-typography';
 import type { PositionTracker } from '../use-position-tracker';
@@ -15,11 +13,13 @@ interface VerseScrollingOptions {
   position: PositionTracker;
   lastSelectedVerseId: number | null;
   spokenVerseId: number | null;
+  flashedVerseId: number | null;
   obscuredHeight: number;
 }
 
-interface ScrollingProps extends Pick<FlashListProps<ChapterVerse>, 'initialScrollIndex' | 'getItemType' | 'onScroll'> {
+interface ScrollingProps {
   ref: RefObject<VerseListHandle | null>;
+  onScroll: () => void;
 }
 
 /**
@@ -31,25 +31,18 @@ function runOnNextFrame(callback: () => void): () => void {
   return () => cancelAnimationFrame(frameId);
 }
 
-/** Returns the FlashList props that restore and track the position, and keep the selected or spoken verse in view. */
+/** Returns the FlashList props that track the position and keep the selected, spoken or flashed verse in view. */
 export function useVerseScrolling({
   verses,
   typography,
   position,
   lastSelectedVerseId,
   spokenVerseId,
+  flashedVerseId,
   obscuredHeight,
 }: VerseScrollingOptions): ScrollingProps {
   const listRef = useRef<VerseListHandle>(null);
   const isMotionReduced = useReducedMotion();
-  const [initialIndex] = useState(() => getVerseIndex(verses, position.getTopVerseId()));
-
-  // FlashList estimates a row's height from the measured rows of its type, and 2.0.2 misplaces initialScrollIndex
-  // when the estimates above that row change during the first layout. A separate type keeps them constant.
-  const getItemType = useCallback(
-    (_verse: ChapterVerse, index: number) => (index < initialIndex ? 'preceding-verse' : 'verse'),
-    [initialIndex],
-  );
 
   function handleScroll(): void {
     const topVerse = listRef.current && verses[getTopRowIndex(listRef.current)];
@@ -65,26 +58,17 @@ export function useVerseScrolling({
     if (list && topIndex > 0) return runOnNextFrame(() => scrollRowToTop(list, topIndex));
   }, [typography, verses, position]);
 
-  const revealVerse = useEffectEvent((verseId: number, alignment: ScrollAlignment) => {
-    if (!listRef.current) return;
-    revealRow(listRef.current, getVerseIndex(verses, verseId), {
-      obscuredHeight,
-      alignment,
-      animated: !isMotionReduced,
-    });
-  });
+  // Only verse 1 does not open at the top: it follows the heading, where a long Psalm title can push it out of view.
+  const flashedFirstVerseId = flashedVerseId === verses[0]?.id ? flashedVerseId : null;
   // A selection takes priority, so that speech does not scroll the selected verse out of view.
-  const followedVerseId = lastSelectedVerseId ?? spokenVerseId;
-  const alignment = lastSelectedVerseId === null ? 'start' : 'nearest';
+  const followedVerseId = lastSelectedVerseId ?? spokenVerseId ?? flashedFirstVerseId;
+  const alignment = lastSelectedVerseId === null && spokenVerseId !== null ? 'start' : 'nearest';
   useEffect(() => {
-    if (followedVerseId !== null) return runOnNextFrame(() => revealVerse(followedVerseId, alignment));
-  }, [followedVerseId, alignment, obscuredHeight]);
+    const list = listRef.current;
+    if (!list || followedVerseId === null) return;
+    const index = getVerseIndex(verses, followedVerseId);
+    return runOnNextFrame(() => revealRow(list, index, { obscuredHeight, alignment, animated: !isMotionReduced }));
+  }, [verses, followedVerseId, alignment, obscuredHeight, isMotionReduced]);
 
-  return {
-    ref: listRef,
-    // Index 0 would scroll the chapter heading out of view.
-    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
-    getItemType,
-    onScroll: handleScroll,
-  };
+  return { ref: listRef, onScroll: handleScroll };
 }

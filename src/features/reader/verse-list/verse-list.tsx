@@ -3,8 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChapterHeading } from './chapter-heading';
+import { useInitialScroll } from './use-initial-scroll';
 import { useVerseScrolling } from './use-verse-scrolling';
 import { VerseRow } from './verse-row';
+import { getVerseIndex } from '../../../domain/reader/chapter-verses';
 import type { ReaderRoute } from '../../../domain/reader/reader-route';
 import type { Chapter, ChapterVerse } from '../../../domain/verse';
 import { containsVerse } from '../../../domain/verse-id';
@@ -47,20 +49,22 @@ export const VerseList = memo(function VerseList({
 }: VerseListProps): ReactElement {
   const { verses, translationId } = chapter;
   const { selectedVerses, lastSelectedVerseId, toggleVerse, selectVerse } = selection;
+  const flashedVerseId = isFlashActive && targetRange ? targetRange.startVerseId : null;
   const typography = useReaderTypography();
+  const initialScrollProps = useInitialScroll(() => getVerseIndex(verses, position.getTopVerseId()));
   const scrollingProps = useVerseScrolling({
     verses,
     typography,
     position,
     lastSelectedVerseId,
     spokenVerseId,
+    flashedVerseId,
     obscuredHeight,
   });
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
   const lastPlanVerse = planPassage && verses.findLast(({ id }) => containsVerse(planPassage.range, id));
 
   function renderVerse({ item: verse }: ListRenderItemInfo<ChapterVerse>): ReactElement {
-    const isTarget = targetRange !== null && containsVerse(targetRange, verse.id);
     return (
       <>
         <VerseRow
@@ -72,8 +76,8 @@ export const VerseList = memo(function VerseList({
           hasNote={annotations.noteVerseIds.has(verse.id)}
           isSelected={selectedVerses.includes(verse)}
           isSpoken={verse.id === spokenVerseId}
-          isFlashed={isTarget && isFlashActive}
-          isInPassage={isTarget && targetsSeveralVerses}
+          isFlashed={verse.id === flashedVerseId}
+          isInPassage={targetsSeveralVerses && containsVerse(targetRange, verse.id)}
           onPress={toggleVerse}
           onLongPress={selectVerse}
         />
@@ -88,6 +92,7 @@ export const VerseList = memo(function VerseList({
 
   return (
     <FlashList
+      {...initialScrollProps}
       {...scrollingProps}
       testID="verse-list"
       data={verses}

@@ -47,8 +47,9 @@ export function VerseText({
 
   if (verse.isOmitted) {
     const fontSize = Math.round(typography.fontSize * OMISSION_FONT_SCALE);
+    const lineHeight = Math.round(typography.lineHeight * OMISSION_FONT_SCALE);
     return (
-      <AppText color="textMuted" style={[styles.omissionNotice, typography, { fontSize }]}>
+      <AppText color="textMuted" style={[styles.omissionNotice, { fontSize, lineHeight }]}>
         {decorateText(formatOmissionNotice(translationId))}
       </AppText>
     );
@@ -65,7 +66,7 @@ export function VerseText({
 
 const useStyles = createStylesHook((colors) => ({
   indented: { paddingLeft: 18 },
-  omissionNotice: { fontFamily: FONTS.serifItalic },
+  omissionNotice: { paddingVertical: 3, fontFamily: FONTS.serifItalic },
   // textMuted has less than 4.5:1 contrast on the highlight colors.
   decorated: { color: colors.text },
   selected: { textDecorationLine: 'underline', textDecorationStyle: 'dotted', textDecorationColor: colors.textMuted },

@@ -1,0 +1,13 @@
+import { useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
+
+import type { ChapterLocation } from '../../domain/verse-id';
+
+/**
+ * Returns a function that shows another chapter in this Reader, so Back still returns to the screen that opened it.
+ * `router.replace` would play the forward transition, also for the previous chapter.
+ */
+export function useReplaceChapter(): (location: ChapterLocation) => void {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  return ({ bookId, chapter }) => navigation.replaceParams({ bookId: String(bookId), chapter: String(chapter) });
+}
