@@ -20,6 +20,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone keeps the layout of a covered screen. With display: none, its lists would lose their position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script src="/generated/sqlite3.js" defer></script>
   </head>

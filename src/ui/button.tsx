@@ -19,6 +19,7 @@ const VARIANT_COLORS = {
 interface ButtonProps extends TouchableProps {
   label: string;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   variant?: keyof typeof VARIANT_COLORS;
   isCompact?: boolean;
 }
@@ -26,6 +27,7 @@ interface ButtonProps extends TouchableProps {
 export function Button({
   label,
   icon,
+  isIconFilled,
   variant = 'primary',
   isCompact = false,
   style,
@@ -38,7 +40,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
-      {icon && <Icon icon={icon} color={foreground} size={isCompact ? 17 : 19} />}
+      {icon && <Icon icon={icon} isFilled={isIconFilled} color={foreground} size={isCompact ? 17 : 19} />}
       <AppText variant={isCompact ? 'reference' : 'button'} color={foreground} style={styles.label}>
         {label}
       </AppText>
