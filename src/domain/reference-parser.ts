@@ -1,4 +1,6 @@
-import { bcv_parser as BcvParser, type Passage } from 'bible-passage-reference-parser/cjs/en_bcv_parser.js';
+// The package's CommonJS build redeclares `module`, so it exports nothing under Metro.
+import { bcv_parser as BcvParser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
+import * as englishLanguage from 'bible-passage-reference-parser/esm/lang/en.js';
 import { once } from 'es-toolkit/function';
 
 import { BOOKS, getBook, type Book } from './books';
@@ -15,6 +17,24 @@ export type ReferenceProblem =
 /** Each of `ranges` lies within one book. A range of whole chapters ends at `MAX_VERSE_NUMBER`. */
 export type ParsedReference = { kind: 'passage'; ranges: VerseRange[] } | ReferenceProblem;
 
+/** `b` is an OSIS book identifier. An invalid passage can lack the chapter `c` or the verse `v`. */
+interface PassageBoundary {
+  b: string;
+  c?: number;
+  v?: number;
+}
+
+interface Passage {
+  start: PassageBoundary;
+  end: PassageBoundary;
+}
+
+/** An item of `parsed_entities()`, which the package leaves untyped. `indices` are offsets in the parsed text. */
+interface PassageSequence {
+  indices: [number, number];
+  entities: Passage[];
+}
+
 /** The ASV numbers its verses as the KJV does. */
 const VERSIFICATION = 'kjv';
 
@@ -23,7 +43,7 @@ const MAX_PARSED_NUMBER = 199;
 
 // Construction is slow on Hermes, so it waits for the first text that has a digit.
 const getParser = once(() =>
-  new BcvParser().set_options({
+  new BcvParser(englishLanguage).set_options({
     versification_system: VERSIFICATION,
     invalid_passage_strategy: 'include',
     invalid_sequence_strategy: 'include',
@@ -71,7 +91,7 @@ export function formatReferenceProblem(problem: ReferenceProblem): string {
 
 function listPassages(text: string): Passage[] {
   if (!/\d/.test(text)) return [];
-  const sequences = getParser().parse(text).parsed_entities();
+  const sequences: PassageSequence[] = getParser().parse(text).parsed_entities();
   const unparsedText = sequences.reduceRight(
     (remainder, { indices: [start, end] }) => remainder.slice(0, start) + remainder.slice(end),
     text,
