@@ -6,32 +6,39 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { countAnnotations, listAnnotations } from './annotation-store';
-import type { Annotation, AnnotationFilter, AnnotationOrder } from '../../domain/notes/annotation';
+import { countAnnotations, getAnnotationPage, type AnnotationPage } from './annotation-store';
+import type { AnnotationFilter, AnnotationOrder } from '../../domain/notes/annotation';
 import { useServices } from '../../services/services-context';
-import { flattenPages, OFFSET_PAGINATION } from '../pagination';
+import { OFFSET_PAGINATION } from '../pagination';
 import type { UserTable } from '../user-tables';
 
 const ANNOTATION_TABLES: readonly UserTable[] = ['notes', 'highlights', 'journal_entries'];
 
-export function useAnnotations(filter: AnnotationFilter, order: AnnotationOrder): UseInfiniteQueryResult<Annotation[]> {
+export function useAnnotations(
+  filter: AnnotationFilter,
+  order: AnnotationOrder,
+): UseInfiniteQueryResult<AnnotationPage> {
   const { database } = useServices();
   return useInfiniteQuery({
     queryKey: ['annotations', 'list', filter, order],
-    queryFn: ({ pageParam }) => listAnnotations(database, filter, order, pageParam),
-    ...OFFSET_PAGINATION,
-    select: flattenPages<Annotation>,
+    queryFn: ({ pageParam }) => getAnnotationPage(database, filter, order, pageParam),
+    initialPageParam: OFFSET_PAGINATION.initialPageParam,
+    getNextPageParam: (lastPage, pages) => OFFSET_PAGINATION.getNextPageParam(lastPage.annotations, pages),
+    select: joinPages,
     placeholderData: keepPreviousData,
     meta: { readTables: ANNOTATION_TABLES },
   });
 }
 
-export function useAnnotationCount(filter: AnnotationFilter): UseQueryResult<number> {
+export function useAnnotationCount(): UseQueryResult<number> {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['annotations', 'count', filter],
-    queryFn: () => countAnnotations(database, filter),
-    placeholderData: keepPreviousData,
+    queryKey: ['annotations', 'count'],
+    queryFn: () => countAnnotations(database),
     meta: { readTables: ANNOTATION_TABLES },
   });
+}
+
+function joinPages({ pages }: { pages: AnnotationPage[] }): AnnotationPage {
+  return { annotations: pages.flatMap((page) => page.annotations), matchCount: pages[0]?.matchCount ?? 0 };
 }

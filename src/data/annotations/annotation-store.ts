@@ -1,10 +1,11 @@
 import type { HighlightColor } from '../../domain/annotations';
-import type {
-  Annotation,
-  AnnotationContent,
-  AnnotationFilter,
-  AnnotationKind,
-  AnnotationOrder,
+import {
+  EMPTY_ANNOTATION_FILTER,
+  type Annotation,
+  type AnnotationContent,
+  type AnnotationFilter,
+  type AnnotationKind,
+  type AnnotationOrder,
 } from '../../domain/notes/annotation';
 import type { SqlExecutor, SqlValue } from '../../services/database';
 import { PAGE_SIZE } from '../pagination';
@@ -12,6 +13,12 @@ import { selectCount } from '../select-count';
 import { listVerses } from '../verses/verse-store';
 
 type AnnotationRow = AnnotationContent & { verseId: number; color: HighlightColor | null; timestamp: number };
+
+export interface AnnotationPage {
+  annotations: Annotation[];
+  /** The number of matches on all pages. */
+  matchCount: number;
+}
 
 interface SqlFragment {
   sql: string;
@@ -42,30 +49,40 @@ const ORDER_TERMS: Record<AnnotationOrder, string> = {
 };
 
 /** Returns one page of the notes, highlights and journal entries that match `filter`. */
-export async function listAnnotations(
+export async function getAnnotationPage(
   executor: SqlExecutor,
   filter: AnnotationFilter,
   order: AnnotationOrder,
   offset: number = 0,
-): Promise<Annotation[]> {
+): Promise<AnnotationPage> {
   const keySelect = buildKeySelect(filter);
-  const rows = await executor.selectRows<AnnotationRow>(
-    `SELECT kind, verse_id AS verseId, date, timestamp,
+  // A search reads every text, so its page and its count share one scan.
+  // Without a search, two statements are faster, because each uses its own indexes.
+  const isSearch = filter.searchTerms.length > 0;
+  const matchSql = isSearch ? `SELECT *, count(*) OVER () AS searchCount FROM (${keySelect.sql})` : keySelect.sql;
+  const rows = await executor.selectRows<AnnotationRow & { searchCount?: number }>(
+    `SELECT page.*, verse_id AS verseId,
        (SELECT color FROM highlights WHERE verse_id = page.verse_id) AS color,
        CASE kind
          WHEN 'note' THEN (SELECT text FROM notes WHERE verse_id = page.verse_id)
          WHEN 'journalEntry' THEN (SELECT text FROM journal_entries WHERE date = page.date)
        END AS text
-     FROM (${keySelect.sql} ORDER BY ${ORDER_TERMS[order]} LIMIT ? OFFSET ?) AS page
+     FROM (${matchSql} ORDER BY ${ORDER_TERMS[order]} LIMIT ? OFFSET ?) AS page
      ORDER BY ${ORDER_TERMS[order]}`,
     [...keySelect.parameters, PAGE_SIZE, offset],
   );
   const verseIds = rows.map((row) => row.verseId);
   const versesById = new Map((await listVerses(executor, verseIds)).map((verse) => [verse.id, verse]));
-  return rows.map((row) => ({ ...row, verse: versesById.get(row.verseId) ?? null }));
+  const annotations = rows.map((row) => ({ ...row, verse: versesById.get(row.verseId) ?? null }));
+  const isOnlyPage = offset === 0 && rows.length < PAGE_SIZE;
+  if (isOnlyPage) return { annotations, matchCount: rows.length };
+  return { annotations, matchCount: rows[0]?.searchCount ?? (await countAnnotations(executor, filter)) };
 }
 
-export function countAnnotations(executor: SqlExecutor, filter: AnnotationFilter): Promise<number> {
+export function countAnnotations(
+  executor: SqlExecutor,
+  filter: AnnotationFilter = EMPTY_ANNOTATION_FILTER,
+): Promise<number> {
   const { sql, parameters } = buildKeySelect(filter);
   return selectCount(executor, `SELECT count(*) AS count FROM (${sql})`, parameters);
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { deleteDraft, getStoredDraft, writeDraft } from './draft-store';
 import { hasDraftConflict, resolveDraftText, type Draft } from '../../domain/notes/draft';
 import { useServices } from '../../services/services-context';
+import { useAppStateChange } from '../../services/use-app-state-change';
 import { useStoredValue } from '../stored-value';
 
 export interface DraftState {
@@ -53,6 +54,11 @@ export function useDraft(draftKey: string, savedText: string): DraftState {
       setHasWriteFailed(true);
     }
   }
+
+  // The user may have left the app to free storage.
+  useAppStateChange(() => {
+    if (hasWriteFailed && localDraft) persistDraft(localDraft);
+  });
 
   function setText(inputText: string): void {
     // expo-sqlite binds a C string on iOS, so a pasted NUL character would truncate the saved text.

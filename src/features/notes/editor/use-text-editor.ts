@@ -112,7 +112,7 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
     isClosing: status !== 'editing',
     failureMessage,
     saveText,
-    saveAndClose: () => writeAndClose(saveText),
-    deleteAndClose: () => writeAndClose(deleteText),
+    saveAndClose: () => void writeAndClose(saveText),
+    deleteAndClose: () => void writeAndClose(deleteText),
   };
 }

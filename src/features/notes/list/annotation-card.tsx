@@ -23,8 +23,7 @@ interface AnnotationCardProps {
   currentDate: string;
 }
 
-/** Returns the screen that `annotation` opens. The path is unique within the list. */
-export function buildAnnotationPath(annotation: Annotation): string {
+function buildAnnotationPath(annotation: Annotation): string {
   return match(annotation)
     .with({ kind: 'note' }, ({ verseId }) => buildNotePath(verseId))
     .with({ kind: 'highlight' }, ({ verseId }) => buildVersePath(verseId))

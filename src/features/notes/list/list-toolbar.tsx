@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OptionMenu, type MenuOption } from './option-menu';
-import { useAnnotationCount } from '../../../data/annotations/annotation-queries';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../domain/annotations';
 import { formatCount } from '../../../domain/count-format';
 import type { AnnotationFilter, AnnotationOrder } from '../../../domain/notes/annotation';
@@ -11,6 +10,7 @@ import { getHighlightSwatch } from '../../../ui/highlight-colors';
 import { createStylesHook, useColors } from '../../../ui/theme';
 
 interface ListToolbarProps {
+  matchCount: number;
   filter: AnnotationFilter;
   order: AnnotationOrder;
   onColorChange: (color: HighlightColor | null) => void;
@@ -30,10 +30,15 @@ const ORDER_OPTIONS: readonly MenuOption<AnnotationOrder>[] = [
 ];
 
 /** The result count, the color filter and the sort order. */
-export function ListToolbar({ filter, order, onColorChange, onOrderChange }: ListToolbarProps): ReactElement {
+export function ListToolbar({
+  matchCount,
+  filter,
+  order,
+  onColorChange,
+  onOrderChange,
+}: ListToolbarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { data: resultCount } = useAnnotationCount(filter);
   const colorOptions: MenuOption<HighlightColor | null>[] = [
     { value: null, label: 'Any color', leading: <View style={styles.swatch} /> },
     ...HIGHLIGHT_COLORS.map((color) => {
@@ -45,7 +50,7 @@ export function ListToolbar({ filter, order, onColorChange, onOrderChange }: Lis
   return (
     <View style={styles.toolbar}>
       <AppText variant="reference" color="text" aria-live="polite" style={styles.count}>
-        {resultCount !== undefined && formatCount(resultCount, KIND_NOUNS[filter.kind])}
+        {formatCount(matchCount, KIND_NOUNS[filter.kind])}
       </AppText>
       <OptionMenu title="Highlight color" options={colorOptions} value={filter.color} onValueChange={onColorChange} />
       <OptionMenu title="Sort by" options={ORDER_OPTIONS} value={order} onValueChange={onOrderChange} />

@@ -3,19 +3,14 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { AnnotationCard, buildAnnotationPath } from './annotation-card';
+import { AnnotationCard } from './annotation-card';
 import { DraftList } from './draft-list';
 import { EmptyList } from './empty-list';
 import { KindFilter } from './kind-filter';
 import { ListToolbar } from './list-toolbar';
 import { useAnnotationCount, useAnnotations } from '../../../data/annotations/annotation-queries';
 import type { HighlightColor } from '../../../domain/annotations';
-import {
-  EMPTY_ANNOTATION_FILTER,
-  type Annotation,
-  type AnnotationFilter,
-  type AnnotationOrder,
-} from '../../../domain/notes/annotation';
+import type { Annotation, AnnotationFilter, AnnotationOrder } from '../../../domain/notes/annotation';
 import { parseSearchTerms } from '../../../domain/notes/search-text';
 import { useCurrentDate } from '../../../services/use-current-date';
 import { Screen } from '../../../ui/screen';
@@ -38,13 +33,13 @@ export function NotesScreen(): ReactElement {
     [kind, color, activeQuery],
   );
 
-  const { data: annotations, isPlaceholderData, fetchNextPage } = useAnnotations(filter, order);
-  const { data: totalCount = 0 } = useAnnotationCount(EMPTY_ANNOTATION_FILTER);
+  const { data: results, isPlaceholderData, fetchNextPage } = useAnnotations(filter, order);
+  const { data: totalCount = 0 } = useAnnotationCount();
   const currentDate = useCurrentDate();
   const contentPadding = useContentPadding();
   const isFiltered = kind !== 'all' || color !== null || filter.searchTerms.length > 0;
   // The previous filter's empty result must not flash "Nothing here yet" while the whole list loads.
-  const isEmpty = annotations?.length === 0 && (isFiltered || !isPlaceholderData);
+  const isEmpty = results?.matchCount === 0 && (isFiltered || !isPlaceholderData);
 
   const listRef = useRef<FlashListRef<Annotation>>(null);
   useEffect(() => {
@@ -60,8 +55,14 @@ export function NotesScreen(): ReactElement {
   const header = (
     <>
       {!isFiltered && <DraftList currentDate={currentDate} />}
-      {totalCount > 0 && (
-        <ListToolbar filter={filter} order={order} onColorChange={setColor} onOrderChange={setOrder} />
+      {results && totalCount > 0 && (
+        <ListToolbar
+          matchCount={results.matchCount}
+          filter={filter}
+          order={order}
+          onColorChange={setColor}
+          onOrderChange={setOrder}
+        />
       )}
     </>
   );
@@ -82,11 +83,11 @@ export function NotesScreen(): ReactElement {
           <KindFilter value={kind} onValueChange={setKind} />
         </>
       )}
+      {/* The default index keys keep the views in visual order after a sort, and screen readers follow that order. */}
       <FlashList
         ref={listRef}
-        data={annotations ?? []}
-        keyExtractor={buildAnnotationPath}
-        getItemType={(annotation) => annotation.kind}
+        testID="annotation-list"
+        data={results?.annotations ?? []}
         renderItem={({ item }) => (
           <AnnotationCard annotation={item} searchTerms={filter.searchTerms} currentDate={currentDate} />
         )}
