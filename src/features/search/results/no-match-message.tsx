@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../../domain/count-format';
+import { NO_SEARCH_FILTER } from '../../../domain/search/search-request';
+import { countFilteredMatches, getFilterName } from '../../../domain/search-filter';
+import { Button } from '../../../ui/button';
+import { SearchMessage } from '../search-message';
+import type { SearchActions } from '../use-search-form';
+import type { SearchResponse } from '../use-search-state';
+
+interface NoMatchMessageProps {
+  response: SearchResponse;
+  actions: SearchActions;
+}
+
+/** Has no title under a topic card, because that search did find something. */
+export function NoMatchMessage({ response, actions }: NoMatchMessageProps): ReactElement {
+  const hasFilter = getFilterName(response.results.request) !== undefined;
+  return (
+    <SearchMessage title={response.hasTopic ? undefined : 'No verses match'} message={formatExplanation(response)}>
+      {hasFilter && (
+        <Button
+          variant="secondary"
+          isCompact
+          label="Clear filters"
+          onPress={() => actions.setFilter(NO_SEARCH_FILTER)}
+        />
+      )}
+    </SearchMessage>
+  );
+}
+
+function formatExplanation({ results, hasTopic }: SearchResponse): string {
+  const unfilteredCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
+  if (unfilteredCount > 0)
+    return `Your filter hides ${formatCount(unfilteredCount, 'verse')} from the rest of the Bible.`;
+  if (hasTopic) return 'The ASV says this in other words. The topic gathers the passages about it.';
+  return 'No verse has all of these words. The ASV may word it differently.';
+}

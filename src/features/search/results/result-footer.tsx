@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { QuerySuggestions } from './query-suggestions';
+import { ResultLimitBanner } from './result-limit-banner';
+import { ResultRow } from './result-row';
+import { SectionHeader } from '../../../ui/section-header';
+import type { SearchActions } from '../use-search-form';
+import { hasFewMatches, type SearchResponse } from '../use-search-state';
+
+interface ResultFooterProps {
+  response: SearchResponse;
+  actions: SearchActions;
+}
+
+/** What follows the last match. It can load later than the matches, because it moves none of them. */
+export function ResultFooter({ response: { results, suggestions }, actions }: ResultFooterProps): ReactElement | null {
+  if (results.isCapped) return <ResultLimitBanner onSortOrderChange={actions.setSortOrder} />;
+  if (!suggestions) return null;
+  return (
+    <>
+      {hasFewMatches(results) && <QuerySuggestions suggestions={suggestions} onSearch={actions.submitText} />}
+      {suggestions.verses.length > 0 && (
+        <View testID="suggested-verses">
+          <SectionHeader title="You may be looking for" />
+          {suggestions.verses.map((result) => (
+            <ResultRow key={result.verseId} result={result} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

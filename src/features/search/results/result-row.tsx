@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { VerseResult } from '../../../domain/search/search-result';
+import { getSingleVerseRange } from '../../../domain/verse-id';
+import { AppText } from '../../../ui/app-text';
+import { ReferenceRow } from '../../../ui/reference-row';
+import { VerseSpans } from '../../../ui/verse-spans';
+import { AddToLessonButton } from '../../lessons';
+
+export function ResultRow({ result: { verseId, snippet } }: { result: VerseResult }): ReactElement {
+  const range = getSingleVerseRange(verseId);
+  return (
+    <ReferenceRow range={range} renderAction={(style) => <AddToLessonButton ranges={[range]} style={style} />}>
+      <AppText variant="verse">
+        <VerseSpans verse={{ text: snippet.text, italicRanges: [] }} matchRanges={snippet.highlightRanges} />
+      </AppText>
+    </ReferenceRow>
+  );
+}

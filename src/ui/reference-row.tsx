@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from './app-text';
+import { Divider } from './divider';
+import { MIN_TOUCH_SIZE } from './tokens';
+import { Touchable } from './touchable';
+import { formatRangeReference } from '../domain/reference-format';
+import { buildRangePath } from '../domain/routes';
+import type { VerseRange } from '../domain/verse-id';
+
+interface ReferenceRowProps extends PropsWithChildren {
+  range: VerseRange;
+  /** Returns an icon button. `style` positions it beside the reference. */
+  renderAction: (style: ViewStyle) => ReactNode;
+}
+
+/** A list row that opens `range` in the Reader. `children` are the text under the reference. */
+export function ReferenceRow({ range, renderAction, children }: ReferenceRowProps): ReactElement {
+  return (
+    <View>
+      <Divider />
+      <Touchable onPress={() => router.push(buildRangePath(range))} style={styles.passage}>
+        <AppText variant="reference" style={styles.reference}>
+          {formatRangeReference(range)}
+        </AppText>
+        {children}
+      </Touchable>
+      {renderAction(styles.action)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  passage: { gap: 4, paddingVertical: 14 },
+  reference: { marginRight: MIN_TOUCH_SIZE },
+  action: { position: 'absolute', top: 2, right: 0, alignItems: 'flex-end' },
+});
