@@ -87,7 +87,15 @@ it('counts the annotations of all kinds', async () => {
   expect(await countAnnotations(database)).toBe(5);
 });
 
-it('counts the matches beyond the first page', async () => {
+it('counts the search matches beyond the first page', async () => {
+  for (const verseId of SEVENTY_VERSE_IDS) await saveNote(database, { verseId, text: 'Memorize', savedAt: 6 });
+
+  const page = await getAnnotationPage(database, { ...EMPTY_ANNOTATION_FILTER, searchTerms: ['memo'] }, 'newest');
+
+  expect(page.matchCount).toBe(70);
+});
+
+it('counts the color matches beyond the first page', async () => {
   await upsertHighlights(database, { verseIds: SEVENTY_VERSE_IDS, color: 'yellow', updatedAt: 3 });
 
   const page = await getAnnotationPage(database, { ...EMPTY_ANNOTATION_FILTER, color: 'yellow' }, 'newest');

@@ -63,6 +63,17 @@ describe('autosave', () => {
     expect(listDraftKeys(services.keyValueStore)).toEqual([]);
   });
 
+  it('saves during typing that never pauses', async () => {
+    const services = await renderEntryEditor();
+
+    for (let characterCount = 1; characterCount <= 12; characterCount++) {
+      await enterText(FIELD_LABEL, 'a'.repeat(characterCount));
+      await advanceTime(500);
+    }
+
+    expect(await getEntryText(services)).toBe('a'.repeat(10));
+  });
+
   it('shows that the entry is saved', async () => {
     await renderEntryEditor();
 

@@ -36,7 +36,7 @@ async function searchNotes(query: string) {
 it('shows the empty state on a fresh install', async () => {
   await renderApp({ initialUrl: '/notes' });
 
-  expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
 it('lists notes, highlights and reflections, newest first', async () => {

@@ -19,7 +19,7 @@ interface EmptyListProps {
 const EMPTY_STATES = {
   all: {
     icon: StickyNote,
-    title: 'Nothing here yet',
+    title: 'Nothing saved yet',
     message: 'Your notes, highlights and reflections gather here. Tap any verse as you read to begin.',
   },
   note: { icon: StickyNote, title: 'No notes yet', message: 'Tap any verse as you read, then choose Note.' },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OptionMenu, type MenuOption } from './option-menu';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../domain/annotations';
 import { formatCount } from '../../../domain/count-format';
 import type { AnnotationFilter, AnnotationOrder } from '../../../domain/notes/annotation';
 import { AppText } from '../../../ui/app-text';
 import { getHighlightSwatch } from '../../../ui/highlight-colors';
+import { OptionMenu, type MenuOption } from '../../../ui/option-menu';
 import { createStylesHook, useColors } from '../../../ui/theme';
 
 interface ListToolbarProps {

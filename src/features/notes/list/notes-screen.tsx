@@ -38,7 +38,7 @@ export function NotesScreen(): ReactElement {
   const currentDate = useCurrentDate();
   const contentPadding = useContentPadding();
   const isFiltered = kind !== 'all' || color !== null || filter.searchTerms.length > 0;
-  // The previous filter's empty result must not flash "Nothing here yet" while the whole list loads.
+  // The previous filter's empty result must not flash "Nothing saved yet" while the whole list loads.
   const isEmpty = results?.matchCount === 0 && (isFiltered || !isPlaceholderData);
 
   const listRef = useRef<FlashListRef<Annotation>>(null);
