@@ -4,6 +4,8 @@ test('a note written in the Reader is found in Notes after a reload', async ({ p
   await page.goto('/read/43/3?verse=16');
   await page.getByRole('button', { name: /^Verse 16\b/ }).click();
   await page.getByRole('button', { name: 'Note', exact: true }).click();
+  // Verse Actions has its own Save button, which stays in the page until the sheet has faded out.
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByLabel('Your note').fill('Read at the café');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: 'Open note on verse 16' }).waitFor();

@@ -109,7 +109,7 @@ function listTextConditions({ color, searchTerms }: AnnotationFilter): SqlFragme
   const conditions: SqlFragment[] = [];
   if (color !== null) {
     conditions.push({
-      sql: '(SELECT color FROM highlights WHERE verse_id = source.verse_id) = ?',
+      sql: 'EXISTS (SELECT 1 FROM highlights WHERE verse_id = source.verse_id AND color = ?)',
       parameters: [color],
     });
   }
