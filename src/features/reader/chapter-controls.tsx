@@ -28,7 +28,7 @@ export function ChapterControls({ location, onListenPress }: ChapterControlsProp
   return (
     <>
       <AdjacentChapterButton direction="previous" location={getPreviousChapter(location)} />
-      <Button label="Listen" icon={Play} isCompact onPress={onListenPress} />
+      <Button label="Listen" icon={Play} isIconFilled isCompact onPress={onListenPress} />
       <AdjacentChapterButton direction="next" location={getNextChapter(location)} />
     </>
   );
