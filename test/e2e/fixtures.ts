@@ -3,11 +3,16 @@ import { test as baseTest, expect } from '@playwright/test';
 export { expect };
 
 /** Fails any test in which the page throws an uncaught error. */
-export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
-    await runTest(page);
-    expect(pageErrors).toEqual([]);
-  },
+export const test = baseTest.extend<{ pageErrorCheck: void }>({
+  pageErrorCheck: [
+    async ({ page }, runTest) => {
+      const pageErrors: Error[] = [];
+      const recordError = (error: Error) => pageErrors.push(error);
+      page.on('pageerror', recordError);
+      await runTest();
+      page.off('pageerror', recordError);
+      expect(pageErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
