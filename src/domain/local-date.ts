@@ -26,3 +26,8 @@ export function formatRelativeDate(time: Date | number, currentDate: string): st
 export function formatWeekdayDate(localDate: string): string {
   return format(parseLocalDate(localDate), 'EEEE, MMMM d');
 }
+
+/** Formats "January 9, 2027". */
+export function formatFullDate(time: Date | number): string {
+  return format(time, 'MMMM d, yyyy');
+}

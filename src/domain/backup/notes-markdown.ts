@@ -1,7 +1,6 @@
-import { formatFullDate } from './full-date';
 import { escapeMarkdown } from './markdown-escape';
 import type { UserRecords } from './user-records';
-import { parseLocalDate } from '../local-date';
+import { formatFullDate, parseLocalDate } from '../local-date';
 import { formatVerseReference } from '../reference-format';
 import type { Verse } from '../verse';
 
