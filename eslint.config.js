@@ -2,6 +2,7 @@ const { readdirSync } = require('node:fs');
 
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
 
 const featureNames = readdirSync(`${__dirname}/src/features`);
 
@@ -57,7 +58,7 @@ const BARREL_IMPORTS = [
 
 const DEVICE_LIBRARIES = {
   regex:
-    '^(expo-(asset|clipboard|document-picker|file-system|haptics|intent-launcher|keep-awake|network|notifications|print|speech|splash-screen|sqlite|system-ui|widgets)|react-native-(android-widget|mmkv|share|view-shot)|@expo/ui|@react-native-community/datetimepicker)(/|$)',
+    '^(expo-(asset|clipboard|document-picker|file-system|haptics|intent-launcher|keep-awake|localization|network|notifications|print|speech|splash-screen|sqlite|system-ui|widgets)|react-native-(android-widget|mmkv|share|view-shot)|@expo/ui|@react-native-community/datetimepicker)(/|$)',
   message: 'Only src/native imports device libraries. Use useServices().',
 };
 
@@ -92,7 +93,13 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    // Tests are not type-checked, so this rule finds their missing imports.
+    files: ['test/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
