@@ -1,4 +1,5 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
 
 import { BookPickerSheet } from './filters/book-picker-sheet';
@@ -56,7 +57,7 @@ export const SearchContent = memo(function SearchContent({
           () => recentSearches && <StartView recentSearches={recentSearches} actions={actions} />,
         )
         .with({ status: 'tooShort' }, { status: 'tooLong' }, ({ status }) => (
-          <ScreenScrollView keyboardDismissMode="on-drag">
+          <ScreenScrollView onScrollBeginDrag={Keyboard.dismiss} contentContainerStyle={styles.message}>
             <SearchMessage {...QUERY_LENGTH_MESSAGES[status]} />
           </ScreenScrollView>
         ))
@@ -79,4 +80,8 @@ export const SearchContent = memo(function SearchContent({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  message: { paddingTop: 6 },
 });

@@ -15,6 +15,6 @@ export const SYNTAX_EXAMPLES: readonly SearchExample[] = [
   { query: '“living water”', description: 'Quotes find the exact phrase' },
   { query: 'mercy OR grace', description: 'OR, in capitals, finds either word' },
   { query: 'shepherd -sheep', description: 'A minus sign leaves a word out' },
-  { query: 'right* judge', description: 'A star finds words that start that way' },
+  { query: 'right* judge', description: 'A star stands for any ending' },
   { query: 'Eph 4:31-32', description: 'A reference finds the passage' },
 ];

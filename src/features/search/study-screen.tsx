@@ -34,7 +34,7 @@ export function StudyScreen(): ReactElement {
         <CollapsibleTitle isCollapsed={text !== ''} onSearch={actions.submitText} />
         <SearchField
           label="Search the Bible"
-          placeholder="A word, a phrase or John 3:16"
+          placeholder="Word, phrase or John 3:16"
           value={text}
           onChangeText={actions.changeText}
           onSubmitEditing={() => actions.submitText(text)}

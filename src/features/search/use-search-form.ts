@@ -9,6 +9,7 @@ import {
   type SearchRequest,
   type SortOrder,
 } from '../../domain/search/search-request';
+import { SEARCH_DEBOUNCE_MS } from '../../domain/search-debounce';
 
 export interface SearchActions {
   /** Searches for `text` after the debounce. Blank text applies at once. */
@@ -26,7 +27,6 @@ interface SearchForm {
   actions: SearchActions;
 }
 
-const SEARCH_DEBOUNCE_MS = 250;
 const INITIAL_REQUEST: SearchRequest = { ...NO_SEARCH_FILTER, query: '', sortOrder: 'bestMatch' };
 
 export function useSearchForm(recorder: RecentSearchRecorder): SearchForm {

@@ -15,9 +15,19 @@ interface NoMatchMessageProps {
 
 /** Has no title under a topic card, because that search did find something. */
 export function NoMatchMessage({ response, actions }: NoMatchMessageProps): ReactElement {
-  const hasFilter = getFilterName(response.results.request) !== undefined;
+  const { results, hasTopic } = response;
+  const hiddenCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
+  if (hasTopic && hiddenCount === 0) {
+    return <SearchMessage message="The ASV says this in other words. The topic gathers the passages about it." />;
+  }
+
+  const hasFilter = getFilterName(results.request) !== undefined;
+  const message =
+    hiddenCount > 0
+      ? `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`
+      : 'No verse has all of these words. The ASV may word it differently.';
   return (
-    <SearchMessage title={response.hasTopic ? undefined : 'No verses match'} message={formatExplanation(response)}>
+    <SearchMessage title={hasTopic ? undefined : 'No verses match'} message={message}>
       {hasFilter && (
         <Button
           variant="secondary"
@@ -28,12 +38,4 @@ export function NoMatchMessage({ response, actions }: NoMatchMessageProps): Reac
       )}
     </SearchMessage>
   );
-}
-
-function formatExplanation({ results, hasTopic }: SearchResponse): string {
-  const unfilteredCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
-  if (unfilteredCount > 0)
-    return `Your filter hides ${formatCount(unfilteredCount, 'verse')} from the rest of the Bible.`;
-  if (hasTopic) return 'The ASV says this in other words. The topic gathers the passages about it.';
-  return 'No verse has all of these words. The ASV may word it differently.';
 }

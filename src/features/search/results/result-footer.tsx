@@ -5,6 +5,7 @@ import { QuerySuggestions } from './query-suggestions';
 import { ResultLimitBanner } from './result-limit-banner';
 import { ResultRow } from './result-row';
 import { SectionHeader } from '../../../ui/section-header';
+import { ThemeChips } from '../../topics';
 import type { SearchActions } from '../use-search-form';
 import { hasFewMatches, type SearchResponse } from '../use-search-state';
 
@@ -14,20 +15,23 @@ interface ResultFooterProps {
 }
 
 /** What follows the last match. It can load later than the matches, because it moves none of them. */
-export function ResultFooter({ response: { results, suggestions }, actions }: ResultFooterProps): ReactElement | null {
+export function ResultFooter({ response, actions }: ResultFooterProps): ReactElement | null {
+  const { results, reference, hasTopic, suggestions } = response;
   if (results.isCapped) return <ResultLimitBanner onSortOrderChange={actions.setSortOrder} />;
   if (!suggestions) return null;
+  const isResponseEmpty = results.totalCount === 0 && !reference && !hasTopic && suggestions.verses.length === 0;
   return (
     <>
       {hasFewMatches(results) && <QuerySuggestions suggestions={suggestions} onSearch={actions.submitText} />}
       {suggestions.verses.length > 0 && (
         <View testID="suggested-verses">
           <SectionHeader title="You may be looking for" />
-          {suggestions.verses.map((result) => (
-            <ResultRow key={result.verseId} result={result} />
+          {suggestions.verses.map((result, index) => (
+            <ResultRow key={index} result={result} />
           ))}
         </View>
       )}
+      {isResponseEmpty && <ThemeChips />}
     </>
   );
 }

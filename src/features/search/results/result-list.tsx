@@ -1,9 +1,11 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ResultFooter } from './result-footer';
 import { ResultHeader } from './result-header';
 import { ResultRow } from './result-row';
+import { useScrollReset } from './use-scroll-reset';
 import type { VerseResult } from '../../../domain/search/search-result';
 import { useContentPadding } from '../../../ui/screen-scroll-view';
 import type { SearchActions } from '../use-search-form';
@@ -16,6 +18,10 @@ interface ResultListProps {
   onOpenBookPicker: () => void;
 }
 
+/** Until the first scroll, a search renders about one row more than fits on the screen. */
+const INITIAL_DRAW_DISTANCE = 50;
+const SCROLLING_DRAW_DISTANCE = 400;
+
 export const ResultList = memo(function ResultList({
   response,
   actions,
@@ -25,29 +31,27 @@ export const ResultList = memo(function ResultList({
   const contentPadding = useContentPadding();
   const { request, verses, verseIds } = response.results;
   const hasNextPage = verses.length < verseIds.length;
+  const { listKey, hasScrolled, handleScroll } = useScrollReset(request);
+  // There is no keyExtractor: rows are keyed by index, so the next search updates them in place.
   return (
     <FlashList
-      // A new list starts at the top in its first frame.
-      key={JSON.stringify(request)}
+      key={listKey}
       testID="search-results"
       data={verses}
-      keyExtractor={getResultKey}
       renderItem={renderResult}
       ListHeaderComponent={<ResultHeader response={response} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
       ListFooterComponent={hasNextPage ? null : <ResultFooter response={response} actions={actions} />}
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={handleScroll}
       onEndReached={hasNextPage ? onLoadNextPage : undefined}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}
     />
   );
 });
-
-function getResultKey(result: VerseResult): string {
-  return String(result.verseId);
-}
 
 function renderResult({ item }: ListRenderItemInfo<VerseResult>): ReactElement {
   return <ResultRow result={item} />;

@@ -11,7 +11,7 @@ export function ResultRow({ result: { verseId, snippet } }: { result: VerseResul
   const range = getSingleVerseRange(verseId);
   return (
     <ReferenceRow range={range} renderAction={(style) => <AddToLessonButton ranges={[range]} style={style} />}>
-      <AppText variant="verse">
+      <AppText testID="search-result-text" variant="verse">
         <VerseSpans verse={{ text: snippet.text, italicRanges: [] }} matchRanges={snippet.highlightRanges} />
       </AppText>
     </ReferenceRow>

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { RecentSearchList } from './recent-search-list';
 import type { RecentSearch } from '../../../domain/recent-search';
@@ -22,7 +23,7 @@ export const StartView = memo(function StartView({ recentSearches, actions }: St
   }
 
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    <ScreenScrollView onScrollBeginDrag={Keyboard.dismiss}>
       <RecentSearchList searches={recentSearches} onSelect={restoreSearch} />
       {recentSearches.length === 0 && (
         <>
