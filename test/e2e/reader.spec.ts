@@ -98,6 +98,22 @@ test('opens at the verse that follows the longest verse', async ({ page }) => {
   await expectAtTopOfList(page, 10);
 });
 
+test('paints the target verse at one position from its first visible frame', async ({ page }) => {
+  const paintedOffsets = new Set<number>();
+  await page.exposeFunction('recordOffset', (offset: number) => void paintedOffsets.add(offset));
+  await page.addInitScript(`requestAnimationFrame(function recordFrame() {
+    const verse = document.querySelector('[data-testid=verse-100]');
+    if (verse?.checkVisibility({ opacityProperty: true })) recordOffset(Math.round(verse.getBoundingClientRect().top));
+    requestAnimationFrame(recordFrame);
+  })`);
+
+  await page.goto('/read/19/119?verse=100');
+  await expect(getVerse(page, 100)).toBeVisible();
+  await expect(page.getByTestId('verse-flash')).toHaveCount(0);
+
+  expect([...paintedOffsets]).toHaveLength(1);
+});
+
 test('keeps the top verse when the text size changes', async ({ page }) => {
   await page.goto('/read/19/119?verse=100');
 

@@ -51,7 +51,6 @@ export const VerseList = memo(function VerseList({
   const { selectedVerses, lastSelectedVerseId, toggleVerse, selectVerse } = selection;
   const flashedVerseId = isFlashActive && targetRange ? targetRange.startVerseId : null;
   const typography = useReaderTypography();
-  const initialScrollProps = useInitialScroll(() => getVerseIndex(verses, position.getTopVerseId()));
   const scrollingProps = useVerseScrolling({
     verses,
     typography,
@@ -61,6 +60,9 @@ export const VerseList = memo(function VerseList({
     flashedVerseId,
     obscuredHeight,
   });
+  const initialScrollProps = useInitialScroll(scrollingProps.ref, () =>
+    getVerseIndex(verses, position.getTopVerseId()),
+  );
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
   const lastPlanVerse = planPassage && verses.findLast(({ id }) => containsVerse(planPassage.range, id));
 
