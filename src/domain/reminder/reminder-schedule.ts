@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { set } from 'date-fns/set';
 
 import { listDailyVerses, type DailyVerse } from '../daily-verse/daily-verse';
@@ -7,12 +8,15 @@ import { formatVerseReference } from '../reference-format';
 import { buildDailyVersePath } from '../routes';
 import type { Settings } from '../settings';
 import type { Reminder } from './reminder';
-import { parseTimeOfDay, type TimeOfDay } from './reminder-time';
+import { parseTimeOfDay } from './reminder-time';
 
 export type ReminderPreferences = Pick<Settings, 'reminderEnabled' | 'reminderTime' | 'reminderShowsVerse'>;
 
 /** iOS keeps at most 64 pending notifications. */
-export const DATED_REMINDER_COUNT = 60;
+const DATED_REMINDER_COUNT = 60;
+
+/** Android delivers an inexact alarm up to an hour late. */
+const MAX_DELIVERY_DELAY_MINUTES = 60;
 
 const REMINDER_TITLE = 'Daily Reflection';
 
@@ -21,36 +25,49 @@ const REMINDER_TITLE = 'Daily Reflection';
  * A repeating notification has fixed text, so showing each day's reference takes one dated reminder per day.
  */
 export function buildReminders(preferences: ReminderPreferences, now: Date): Reminder[] {
-  if (!preferences.reminderEnabled) return [];
-  const timeOfDay = parseTimeOfDay(preferences.reminderTime);
-  if (!preferences.reminderShowsVerse) return [buildRepeatingReminder(timeOfDay)];
+  const { reminderEnabled, reminderTime, reminderShowsVerse } = preferences;
+  if (!reminderEnabled) return [];
+  if (!reminderShowsVerse) return [buildRepeatingReminder(reminderTime)];
 
-  const dailyVerses = listDailyVerses(getNextReminderDate(timeOfDay, now), DATED_REMINDER_COUNT);
-  return dailyVerses.map((dailyVerse) => buildDatedReminder(dailyVerse, timeOfDay));
+  const startDate = formatLocalDate(getTriggerTime(now, reminderTime) > now ? now : addDays(now, 1));
+  return listDailyVerses(startDate, DATED_REMINDER_COUNT).map((verse) => buildDatedReminder(verse, reminderTime));
 }
 
-function getNextReminderDate({ hour, minute }: TimeOfDay, now: Date): string {
-  const triggerTimeToday = set(now, { hours: hour, minutes: minute, seconds: 0, milliseconds: 0 });
-  return formatLocalDate(triggerTimeToday > now ? now : addDays(now, 1));
+/** Returns the id of today's reminder while its time has passed and its delivery can still be delayed, or else null. */
+export function findDueReminderId(preferences: ReminderPreferences, now: Date): string | null {
+  const { reminderEnabled, reminderTime, reminderShowsVerse } = preferences;
+  const triggerTime = getTriggerTime(now, reminderTime);
+  const isDue = triggerTime <= now && differenceInMinutes(now, triggerTime) < MAX_DELIVERY_DELAY_MINUTES;
+  if (!reminderEnabled || !isDue) return null;
+  return buildReminderId(reminderShowsVerse ? formatLocalDate(now) : null, reminderTime);
 }
 
-function buildRepeatingReminder(timeOfDay: TimeOfDay): Reminder {
+function getTriggerTime(day: Date, time: string): Date {
+  const { hour, minute } = parseTimeOfDay(time);
+  return set(day, { hours: hour, minutes: minute, seconds: 0, milliseconds: 0 });
+}
+
+/** `date` is null for the repeating reminder. The id includes `time`, so it also tells when a pending reminder fires. */
+function buildReminderId(date: string | null, time: string): string {
+  return `reminder-${date ?? 'daily'}-${time}`;
+}
+
+function buildRepeatingReminder(time: string): Reminder {
   return {
-    id: 'reminder-daily',
+    id: buildReminderId(null, time),
     title: REMINDER_TITLE,
     body: "Time for today's reflection",
     path: '/today',
-    trigger: { type: 'daily', ...timeOfDay },
+    trigger: { type: 'daily', ...parseTimeOfDay(time) },
   };
 }
 
-/** The id depends only on `date`, so a new time or time zone replaces the reminder for that date. */
-function buildDatedReminder({ date, verseId }: DailyVerse, timeOfDay: TimeOfDay): Reminder {
+function buildDatedReminder({ date, verseId }: DailyVerse, time: string): Reminder {
   return {
-    id: `reminder-${date}`,
+    id: buildReminderId(date, time),
     title: REMINDER_TITLE,
     body: `Today's verse is ${formatVerseReference(verseId)}`,
     path: buildDailyVersePath(date),
-    trigger: { type: 'dated', date, ...timeOfDay },
+    trigger: { type: 'dated', date, ...parseTimeOfDay(time) },
   };
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { readSettings, writeSettings } from '../../data/settings/settings-store';
 import type { Reminder } from '../../domain/reminder/reminder';
-import { buildReminders } from '../../domain/reminder/reminder-schedule';
+import { buildReminders, findDueReminderId } from '../../domain/reminder/reminder-schedule';
 import type { KeyValueStore } from '../../services/key-value-store';
 import type { ReminderScheduler } from '../../services/reminder-scheduler';
 
@@ -21,8 +21,9 @@ export function syncReminders(scheduler: ReminderScheduler, store: KeyValueStore
     if (wasPermissionMissing) writeSettings(store, { reminderEnabled: false });
 
     const settings = readSettings(store);
-    const reminders = buildReminders(settings, new Date());
-    await replaceReminders(scheduler, reminders);
+    const now = new Date();
+    const reminders = buildReminders(settings, now);
+    await replaceReminders(scheduler, reminders, findDueReminderId(settings, now));
 
     const reminderId = reminders[0]?.id ?? null;
     if (reminderId !== settings.reminderId) writeSettings(store, { reminderId });
@@ -32,15 +33,26 @@ export function syncReminders(scheduler: ReminderScheduler, store: KeyValueStore
 
 /** Resolves after every earlier `syncReminders` call has finished and no reminder is pending. */
 export function cancelAllReminders(scheduler: ReminderScheduler): Promise<void> {
-  return schedulerMutex.runExclusive(() => replaceReminders(scheduler, []));
+  return schedulerMutex.runExclusive(() => replaceReminders(scheduler, [], null));
 }
 
-async function replaceReminders(scheduler: ReminderScheduler, reminders: readonly Reminder[]): Promise<void> {
+async function replaceReminders(
+  scheduler: ReminderScheduler,
+  reminders: readonly Reminder[],
+  dueReminderId: string | null,
+): Promise<void> {
   // The system's list stays correct when the app is terminated during an update. A stored list of ids would not.
   const pendingIds = await scheduler.listReminderIds();
+  // Cancelling or rescheduling a due reminder would discard a delivery that Android has delayed.
+  const retainedId = pendingIds.find((pendingId) => pendingId === dueReminderId);
+
   const obsoleteIds = pendingIds.filter((pendingId) => !reminders.some(({ id }) => id === pendingId));
-  for (const obsoleteId of obsoleteIds) await scheduler.cancelReminder(obsoleteId);
+  for (const obsoleteId of obsoleteIds) {
+    if (obsoleteId !== retainedId) await scheduler.cancelReminder(obsoleteId);
+  }
 
   // A pending id is scheduled again, because Android stores an absolute time, which a time zone change invalidates.
-  for (const reminder of reminders) await scheduler.scheduleReminder(reminder);
+  for (const reminder of reminders) {
+    if (reminder.id !== retainedId) await scheduler.scheduleReminder(reminder);
+  }
 }

@@ -1,4 +1,8 @@
-import { buildReminders, type ReminderPreferences } from '../../../src/domain/reminder/reminder-schedule';
+import {
+  buildReminders,
+  findDueReminderId,
+  type ReminderPreferences,
+} from '../../../src/domain/reminder/reminder-schedule';
 
 const PREFERENCES: ReminderPreferences = { reminderEnabled: true, reminderTime: '07:30', reminderShowsVerse: true };
 const NOW = new Date('2027-01-09T06:00:00');
@@ -11,7 +15,7 @@ describe('buildReminders', () => {
   it('returns one repeating reminder when the verse is hidden', () => {
     expect(buildReminders({ ...PREFERENCES, reminderShowsVerse: false }, NOW)).toEqual([
       {
-        id: 'reminder-daily',
+        id: 'reminder-daily-07:30',
         title: 'Daily Reflection',
         body: "Time for today's reflection",
         path: '/today',
@@ -48,5 +52,20 @@ describe('buildReminders', () => {
     const lastReminder = buildReminders(PREFERENCES, new Date('2027-03-01T06:00:00')).at(-1);
 
     expect(lastReminder?.trigger).toEqual({ type: 'dated', date: '2027-04-29', hour: 7, minute: 30 });
+  });
+});
+
+describe('findDueReminderId', () => {
+  it.each([
+    ['2027-01-09T07:29:59', null],
+    ['2027-01-09T07:30:00', 'reminder-2027-01-09-07:30'],
+    ['2027-01-09T08:29:59', 'reminder-2027-01-09-07:30'],
+    ['2027-01-09T08:30:00', null],
+  ])('at %s returns %s', (localTime, expectedId) => {
+    expect(findDueReminderId(PREFERENCES, new Date(localTime))).toBe(expectedId);
+  });
+
+  it('returns null after midnight, when the reminder has the reference of another day', () => {
+    expect(findDueReminderId({ ...PREFERENCES, reminderTime: '23:50' }, new Date('2027-01-10T00:05:00'))).toBeNull();
   });
 });
