@@ -45,6 +45,7 @@ export async function createPreviewServices(): Promise<Services> {
     database: createDatabase(await openBrowserDriver()),
     fileService: browserFileService,
     haptics: { playLightImpact: () => undefined },
+    is24HourClock: () => !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
     keyValueStore: browserKeyValueStore,
     shareService: browserShareService,
     TimePicker: BrowserTimePicker,

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 
 import { clipboard } from './clipboard';
+import { is24HourClock } from './clock-format';
 import { openNativeDatabase } from './database/open-native-database';
 import { fileService } from './file-service';
 import { haptics } from './haptics';
@@ -22,6 +23,7 @@ export async function createNativeServices(): Promise<Services> {
     clipboard,
     fileService,
     haptics,
+    is24HourClock,
     keyValueStore: createKeyValueStore('app'),
     networkMonitor: createNetworkMonitor(),
     reminderScheduler: createReminderScheduler(),

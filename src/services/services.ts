@@ -21,6 +21,7 @@ export interface Services {
   database: Database;
   fileService: FileService;
   haptics: Haptics;
+  is24HourClock: () => boolean;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   reminderScheduler: ReminderScheduler;

@@ -45,7 +45,7 @@ describe('reminder settings', () => {
   it('stores the id of the next reminder', async () => {
     const { keyValueStore } = await renderEnabledReminder();
 
-    expect(readSettings(keyValueStore).reminderId).toBe('reminder-2027-01-10');
+    expect(readSettings(keyValueStore).reminderId).toBe('reminder-2027-01-10-07:30');
   });
 
   it('cancels every reminder when the reminder is turned off', async () => {
@@ -63,6 +63,16 @@ describe('reminder settings', () => {
     await enterText('Reminder time', '21:00');
 
     expect(reminderScheduler.reminders.map(({ trigger }) => trigger.hour)).toEqual(Array(60).fill(21));
+  });
+
+  it('shows the time in the clock format of the device', async () => {
+    const services = await createTestServices();
+    services.is24HourClock.mockReturnValue(true);
+    writeSettings(services.keyValueStore, { reminderTime: '19:30' });
+
+    await renderApp({ initialUrl: '/settings', services });
+
+    expect(screen.getByText('19:30')).toBeOnTheScreen();
   });
 
   it('uses one daily trigger when the verse is hidden', async () => {
@@ -168,6 +178,59 @@ describe('reminder sync', () => {
     await pressByRole('switch', 'Daily reminder');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t update your daily reminder/);
+  });
+});
+
+describe('a reminder that is still pending after its time', () => {
+  async function resumeAfterReminderTime() {
+    jest.setSystemTime(new Date('2027-01-10T07:40:00'));
+    await setAppState('active');
+  }
+
+  it('is not cancelled on resume', async () => {
+    const { reminderScheduler } = await renderEnabledReminder();
+
+    await resumeAfterReminderTime();
+
+    expect(await reminderScheduler.listReminderIds()).toContain('reminder-2027-01-10-07:30');
+  });
+
+  it('is not rescheduled on resume when it repeats daily', async () => {
+    const { reminderScheduler } = await renderEnabledReminder();
+    await pressByRole('switch', 'Show the verse in the reminder');
+    const scheduleReminder = jest.spyOn(reminderScheduler, 'scheduleReminder');
+
+    await resumeAfterReminderTime();
+
+    expect(scheduleReminder).not.toHaveBeenCalled();
+  });
+
+  it('is cancelled when the time changes', async () => {
+    const { reminderScheduler } = await renderEnabledReminder();
+    await resumeAfterReminderTime();
+
+    await pressButton('Time');
+    await enterText('Reminder time', '07:00');
+
+    expect(await reminderScheduler.listReminderIds()).not.toContain('reminder-2027-01-10-07:30');
+  });
+
+  it('is replaced by the daily trigger when the verse is hidden', async () => {
+    const { reminderScheduler } = await renderEnabledReminder();
+    await resumeAfterReminderTime();
+
+    await pressByRole('switch', 'Show the verse in the reminder');
+
+    expect(await reminderScheduler.listReminderIds()).toEqual(['reminder-daily-07:30']);
+  });
+
+  it('is cancelled when the reminder is turned off', async () => {
+    const { reminderScheduler } = await renderEnabledReminder();
+    await resumeAfterReminderTime();
+
+    await pressByRole('switch', 'Daily reminder');
+
+    expect(reminderScheduler.reminders).toEqual([]);
   });
 });
 

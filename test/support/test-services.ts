@@ -24,6 +24,7 @@ export async function createTestServices(userDatabasePath?: string) {
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     fileService: new FakeFileService(),
     haptics: { playLightImpact: jest.fn() },
+    is24HourClock: jest.fn(() => false),
     keyValueStore: new FakeKeyValueStore(),
     networkMonitor: new FakeNetworkMonitor(false),
     reminderScheduler: new FakeReminderScheduler(),

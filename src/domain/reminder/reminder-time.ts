@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
 export interface TimeOfDay {
   hour: number;
   minute: number;
@@ -9,12 +12,8 @@ export function parseTimeOfDay(time: string): TimeOfDay {
   return { hour: Number(hour), minute: Number(minute) };
 }
 
-/** Formats `time` (HH:mm) as "7:30 PM" or "19:30". `locale` defaults to the device's locale. */
-export function formatTimeOfDay(time: string, locale?: string): string {
-  // UTC has no clock changes, so every time of day exists in it.
-  return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
+/** Formats `time` (HH:mm) as "7:30 PM" or "19:30". */
+export function formatTimeOfDay(time: string, { is24HourClock }: { is24HourClock: boolean }): string {
+  // The date is fixed because today can have a clock change that skips `time`.
+  return is24HourClock ? time : format(parseISO(`2001-01-15T${time}`), 'h:mm a');
 }

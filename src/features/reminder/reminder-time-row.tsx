@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { useAppColorScheme } from '../../ui/theme';
 
 export function ReminderTimeRow(): ReactElement {
-  const { TimePicker } = useServices();
+  const { TimePicker, is24HourClock } = useServices();
   const reminderTime = useSetting('reminderTime');
   const updateSettings = useUpdateSettings();
   const colorScheme = useAppColorScheme();
@@ -20,7 +20,7 @@ export function ReminderTimeRow(): ReactElement {
       <ListRow
         icon={Clock}
         title="Time"
-        value={formatTimeOfDay(reminderTime)}
+        value={formatTimeOfDay(reminderTime, { is24HourClock: is24HourClock() })}
         aria-expanded={isPickerOpen}
         trailing={isPickerOpen ? <Icon icon={ChevronDown} color="textMuted" size={18} /> : undefined}
         onPress={() => setIsPickerOpen(!isPickerOpen)}
