@@ -121,6 +121,9 @@ const config: ExpoConfig = {
     './plugins/with-no-push-entitlement',
     './plugins/with-ios-backup-exclusion',
     ['./plugins/with-android-accent-color', ACCENT_COLORS],
+    './plugins/with-android-retained-activity',
+    // An app built with the iOS 27 SDK crashes at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLORS.light }],
     [

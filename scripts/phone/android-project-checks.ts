@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { AndroidConfig } from 'expo/config-plugins';
+
 import { assertFileIncludes, listCaptures, type Check } from './check';
 import { listLinkedExpoModules } from './expo-commands';
 import appConfig from '../../app.config';
@@ -75,6 +77,14 @@ export function createAndroidProjectChecks(projectDirectory: string): Check[] {
     {
       title: 'android: the manifest registers the URL scheme',
       assertCondition: () => assertFileIncludes(manifestPath, `android:scheme="${appConfig.scheme}"`),
+    },
+    {
+      title: 'android: Back moves the activity to the background instead of destroying it',
+      assertCondition: () =>
+        assertFileIncludes(
+          AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity'),
+          'if (moveTaskToBack(false)) return',
+        ),
     },
     ...widgetChecks,
     {

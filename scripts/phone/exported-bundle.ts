@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export type PhonePlatform = 'ios' | 'android';
 
-export interface ExportedBundle {
+interface ExportedBundle {
   bytecode: Buffer;
   /** Relative to the project directory, with no leading slash. */
   modulePaths: string[];

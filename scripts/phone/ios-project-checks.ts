@@ -44,6 +44,10 @@ export function createIosProjectChecks(projectDirectory: string): Check[] {
         ),
     },
     {
+      title: 'ios: the app uses the scene life cycle, which the iOS 27 SDK requires',
+      assertCondition: () => assertFileIncludes(infoPlistPath, '<string>EXExpoAppSceneDelegate</string>'),
+    },
+    {
       title: 'ios: the app delegate excludes user data from backup',
       assertCondition: () =>
         assertFileIncludes(resolvePath(APP_TARGET, 'AppDelegate.swift'), 'isExcludedFromBackup = true'),

@@ -2,7 +2,7 @@
 // All coordinates are in a 1024 × 1024 view box.
 import { ART_BACKGROUNDS, COLORS } from '../../../src/ui/tokens';
 
-export interface LogoColors {
+interface LogoColors {
   sun: string;
   /** Top page first. */
   pages: readonly [string, string, string];
