@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit/promise';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
@@ -9,6 +10,9 @@ const LANGUAGE = 'en';
 /** An estimate of AVSpeechUtterance's maximum speed, as a multiple of normal. expo-speech reaches it at `rate` 2. */
 const IOS_MAX_SPEED = 4;
 
+/** Android never answers a voice query when its engine was shut down before it finished starting. */
+const VOICE_QUERY_TIMEOUT_MS = 10_000;
+
 function getPlatformRate(rate: number): number {
   if (Platform.OS !== 'ios' || rate <= 1) return rate;
   return 1 + (rate - 1) / (IOS_MAX_SPEED - 1);
@@ -17,7 +21,7 @@ function getPlatformRate(rate: number): number {
 export const speechEngine: SpeechEngine = {
   async hasVoice() {
     try {
-      const voices = await getAvailableVoicesAsync();
+      const voices = await withTimeout(getAvailableVoicesAsync, VOICE_QUERY_TIMEOUT_MS);
       return voices.some((voice) => voice.language.startsWith(LANGUAGE));
     } catch {
       // Android rejects when its text-to-speech engine cannot list voices.
@@ -32,6 +36,8 @@ export const speechEngine: SpeechEngine = {
       useApplicationAudioSession: false,
       onDone,
       onError,
+      // The system can also stop an utterance, which would otherwise leave playback waiting for onDone.
+      onStopped: () => onError(new Error('The utterance was stopped before its end')),
     });
   },
   stopSpeech: () => stop(),

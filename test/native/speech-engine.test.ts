@@ -1,4 +1,4 @@
-import { expect, it, jest } from '@jest/globals';
+import { afterEach, expect, it, jest } from '@jest/globals';
 import { getAvailableVoicesAsync, speak, stop, VoiceQuality, type Voice } from 'expo-speech';
 
 import { selectByPlatform } from './support/select-by-platform';
@@ -12,6 +12,10 @@ jest.mock('expo-speech', () => ({
 }));
 
 const UTTERANCE = { text: 'Jesus wept.', rate: 1, onDone: jest.fn(), onError: jest.fn() };
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 function createVoice(language: string): Voice {
   return { identifier: language, name: language, quality: VoiceQuality.Default, language };
@@ -33,6 +37,16 @@ it('resolves hasVoice to false when the voice query rejects', async () => {
   expect(await speechEngine.hasVoice()).toBe(false);
 });
 
+it('resolves hasVoice to false when the voice query is unanswered for 10 seconds', async () => {
+  jest.useFakeTimers();
+  jest.mocked(getAvailableVoicesAsync).mockReturnValue(new Promise(() => {}));
+
+  const result = speechEngine.hasVoice();
+  jest.advanceTimersByTime(10_000);
+
+  expect(await result).toBe(false);
+});
+
 it('speaks English outside the application audio session', () => {
   speechEngine.speakUtterance(UTTERANCE);
 
@@ -42,7 +56,17 @@ it('speaks English outside the application audio session', () => {
     useApplicationAudioSession: false,
     onDone: UTTERANCE.onDone,
     onError: UTTERANCE.onError,
+    onStopped: expect.any(Function),
   });
+});
+
+it('reports a stopped utterance as an error', () => {
+  const onError = jest.fn();
+  speechEngine.speakUtterance({ ...UTTERANCE, onError });
+
+  jest.mocked(speak).mock.lastCall?.[1]?.onStopped?.();
+
+  expect(onError).toHaveBeenCalledWith(new Error('The utterance was stopped before its end'));
 });
 
 it.each([

@@ -23,7 +23,7 @@ import type { WidgetTheme } from './widget-themes';
 import type { ColorScheme } from '../../ui/tokens';
 
 /** WidgetKit renders its placeholder with no props. */
-export interface IosWidgetProps {
+interface IosWidgetProps {
   content?: WidgetContent;
   themes?: Record<ColorScheme, WidgetTheme>;
 }
