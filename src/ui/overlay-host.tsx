@@ -20,7 +20,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     <ModalCountContext.Provider value={setModalCount}>
       <View collapsable={false} style={styles.content}>
         <PortalProvider>
-          {/* aria-modal confines VoiceOver only, so TalkBack needs the content behind a modal to be hidden. */}
+          {/* Android has no accessibilityViewIsModal, so the content behind a modal is hidden from TalkBack. */}
           <View
             collapsable={false}
             importantForAccessibility={modalCount > 0 ? 'no-hide-descendants' : 'auto'}

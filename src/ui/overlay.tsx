@@ -22,7 +22,8 @@ const ENTERING_ANIMATION = FadeIn.duration(TRANSITION_DURATION_MS);
 const EXITING_ANIMATION = FadeOut.duration(TRANSITION_DURATION_MS);
 
 /**
- * Shows `children` above the navigator while the owning screen is focused. Android's Back calls `onClose`.
+ * Shows `children` above the navigator while the owning screen is focused.
+ * Android's Back and VoiceOver's escape gesture call `onClose`.
  * It is a portal and not a native modal, because iOS cannot present a share sheet or a second modal while one closes.
  * `children` therefore see the app's providers, but not the context of the owning screen.
  */
@@ -51,6 +52,9 @@ export function Overlay({ label, backdrop, onClose, children }: OverlayProps): R
         role="dialog"
         aria-label={label}
         aria-modal={isModal}
+        // View does not convert aria-modal to this prop, which confines VoiceOver to the overlay.
+        accessibilityViewIsModal={isModal}
+        onAccessibilityEscape={onClose}
         entering={ENTERING_ANIMATION}
         exiting={EXITING_ANIMATION}
         pointerEvents="box-none"

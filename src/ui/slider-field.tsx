@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
+import { clamp, round } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityActionEvent, type ViewProps } from 'react-native';
 
 import { AppText } from './app-text';
 import { useColors } from './theme';
@@ -18,6 +19,9 @@ interface SliderFieldProps {
   maximumIcon: ReactNode;
 }
 
+/** On iOS, the library's view hides its UISlider from VoiceOver and is not adjustable itself. */
+const IS_NATIVE_SLIDER_ACCESSIBLE = Platform.OS !== 'ios';
+
 export function SliderField({
   label,
   value,
@@ -28,8 +32,28 @@ export function SliderField({
   maximumIcon,
 }: SliderFieldProps): ReactElement {
   const colors = useColors();
+
+  // The native sliders report 32-bit floats, such as 1.2000000476837158.
+  function handleValueChange(rawValue: number): void {
+    onValueChange(round(rawValue, 2));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? range.step : -range.step;
+    handleValueChange(clamp(value + step, range.min, range.max));
+  }
+
+  const descriptionProps = { accessibilityLabel: label, accessibilityValue: { text: valueText } };
+  const adjustableProps: ViewProps = {
+    ...descriptionProps,
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: handleAccessibilityAction,
+  };
+
   return (
-    <View>
+    <View {...(!IS_NATIVE_SLIDER_ACCESSIBLE && adjustableProps)}>
       <View style={styles.labels}>
         <AppText variant="secondary" color="text">
           {label}
@@ -39,15 +63,13 @@ export function SliderField({
       <View style={styles.control}>
         <View style={styles.endIcon}>{minimumIcon}</View>
         <Slider
-          accessibilityLabel={label}
-          accessibilityValue={{ text: valueText }}
+          {...(IS_NATIVE_SLIDER_ACCESSIBLE && descriptionProps)}
           aria-valuenow={value}
           value={value}
           minimumValue={range.min}
           maximumValue={range.max}
           step={range.step}
-          // The native sliders report 32-bit floats, such as 1.2000000476837158.
-          onValueChange={(rawValue) => onValueChange(Number(rawValue.toFixed(2)))}
+          onValueChange={handleValueChange}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.controlTrack}
           thumbTintColor={colors.accent}
