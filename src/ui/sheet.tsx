@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,6 @@ interface SheetProps extends PropsWithChildren {
   /** The parent unmounts the sheet in response. */
   onClose: () => void;
   backdrop?: Backdrop;
-  /** Shown before the title. */
-  headerLeading?: ReactNode;
   /** The limit on the sheet's height, as a fraction of the window. Taller content scrolls. */
   maxHeightFraction?: number;
   /** Keeps the sheet at its maximum height whatever its content. */
@@ -28,6 +26,7 @@ interface SheetProps extends PropsWithChildren {
 }
 
 const HANDLE_HEIGHT = 16;
+const MIN_HEADER_HEIGHT = 52;
 const ANIMATION_CONFIG = { duration: 260 };
 // A horizontal drag belongs to a slider inside the sheet, so the sheet's pan starts only on vertical movement.
 const PAN_THRESHOLD: [number, number] = [-8, 8];
@@ -37,7 +36,6 @@ export function Sheet({
   title,
   onClose,
   backdrop = 'dimmed',
-  headerLeading,
   maxHeightFraction = 0.86,
   hasFixedHeight = false,
   contentKey,
@@ -47,6 +45,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * maxHeightFraction;
+  const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -71,33 +70,32 @@ export function Sheet({
           handleComponent={SheetHandle}
           style={styles.sheet}
         >
+          {/* Not a sticky header: on Android, a Pressable in one loses its press after a scroll. */}
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
+              <View style={styles.closeCircle}>
+                <Icon icon={X} size={17} />
+              </View>
+            </Touchable>
+          </View>
           <BottomSheetScrollView
             key={contentKey}
-            stickyHeaderIndices={[0]}
             onContentSizeChange={(_width: number, height: number) =>
               onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
             }
           >
-            <View>
-              <View style={styles.header}>
-                {headerLeading}
-                <AppText
-                  role="heading"
-                  variant="heading"
-                  maxFontSizeMultiplier={1.5}
-                  numberOfLines={2}
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-                <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
-                  <View style={styles.closeCircle}>
-                    <Icon icon={X} size={17} />
-                  </View>
-                </Touchable>
-              </View>
+            <View style={[styles.content, { paddingTop: headerHeight + 4, paddingBottom: insets.bottom + 16 }]}>
+              {children}
             </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
@@ -124,10 +122,16 @@ const useStyles = createStylesHook((colors) => ({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 8 },
   handleIndicator: { width: 38, height: 5, borderRadius: RADII.pill, backgroundColor: colors.controlTrack },
+  // The sheet sizes itself to the scroll content alone, so the header overlaps that content's top padding.
   header: {
+    position: 'absolute',
+    top: 0,
+    left: 8,
+    right: 8,
+    zIndex: 1,
+    minHeight: MIN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: 8,
     paddingLeft: 12,
     paddingRight: 6,
     paddingVertical: 4,
@@ -142,5 +146,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  content: { paddingHorizontal: SCREEN_MARGIN },
 }));
