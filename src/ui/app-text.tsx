@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import { useColors } from './theme';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from './tokens';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
 }

@@ -3,7 +3,7 @@ import { match } from 'ts-pattern';
 import type { ThemeColors } from './tokens';
 import type { HighlightColor } from '../domain/annotations';
 
-export interface HighlightSwatch {
+interface HighlightSwatch {
   label: string;
   backgroundColor: string;
 }

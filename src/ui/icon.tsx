@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
-export const ICON_STROKE_WIDTH = 1.9;
+const ICON_STROKE_WIDTH = 1.9;
 
 interface IconProps {
   icon: LucideIcon;
@@ -15,7 +15,12 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled = false,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -27,4 +32,4 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false 
       />
     </View>
   );
-}
+});

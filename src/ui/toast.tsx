@@ -9,7 +9,7 @@ import { createStylesHook } from './theme';
 import { RADII, SHADOWS } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: LabeledAction;
 }
