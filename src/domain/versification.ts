@@ -1,3 +1,5 @@
+import { containsVerse, decodeVerseId, type ChapterLocation, type VerseRange } from './verse-id';
+
 /** One verse that a translation numbers differently from the bundled ASV. */
 interface RenumberedVerse {
   translationVerseId: number;
@@ -42,4 +44,16 @@ export function getTranslationVerseId(translationId: string, bundledVerseId: num
   const renumberedVerses = RENUMBERED_VERSES.get(translationId) ?? [];
   const renumberedVerse = renumberedVerses.find((verse) => verse.bundledVerseId === bundledVerseId);
   return renumberedVerse?.translationVerseId ?? bundledVerseId;
+}
+
+/** Returns the chapter in which `translationId` prints the verse. */
+export function getTranslationChapterLocation(translationId: string, bundledVerseId: number): ChapterLocation {
+  const { bookId, chapter } = decodeVerseId(getTranslationVerseId(translationId, bundledVerseId));
+  return { bookId, chapter };
+}
+
+/** Returns the bundled ids in `bundledRange` that `translationId` numbers differently. */
+export function listRenumberedVerseIds(translationId: string, bundledRange: VerseRange): number[] {
+  const renumberedVerses = RENUMBERED_VERSES.get(translationId) ?? [];
+  return renumberedVerses.map((verse) => verse.bundledVerseId).filter((id) => containsVerse(bundledRange, id));
 }

@@ -1,5 +1,5 @@
-import { getVerse, pressVerses } from '../screens/reader-helpers';
 import { pressByRole } from '../support/interactions';
+import { getVerse, pressVerses } from '../support/reader-interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createUserDatabasePath } from '../support/test-database';
 import { createTestServices } from '../support/test-services';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressVerses, ROW_HEIGHT, scrollList } from './reader-helpers';
 import { listHistoryEntries, upsertHistoryEntry } from '../../src/data/history/history-store';
 import { advanceTime, pressButton } from '../support/interactions';
+import { pressVerses, ROW_HEIGHT, scrollList } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { ROW_HEIGHT, scrollList } from './reader-helpers';
 import { getReadingPosition, saveReadingPosition } from '../../src/data/reading-position/reading-position-store';
 import { advanceTime, pressButton, pressByRole, runAction, setAppState } from '../support/interactions';
+import { ROW_HEIGHT, scrollList } from '../support/reader-interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 

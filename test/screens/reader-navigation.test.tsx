@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getVerse } from './reader-helpers';
 import { advanceTime, pressButton, pressByRole } from '../support/interactions';
+import { getVerse } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 
 describe('route parameters', () => {

@@ -1,10 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { getVerse } from './reader-helpers';
 import { insertFavorites } from '../../src/data/favorites/favorite-store';
 import { upsertHighlights } from '../../src/data/highlights/highlight-store';
 import { saveNote } from '../../src/data/notes/note-store';
 import { pressButton, pressByRole, runAction } from '../support/interactions';
+import { getVerse } from '../support/reader-interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createOnlineServices } from './translation-fixtures';
 import { advanceTime, pressButton, pressByRole, runAction, setAppState } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import type { TestServices } from '../support/test-services';
+import { createOnlineServices } from '../support/translation-fixtures';
 
 const JOHN_1_URL = '/read/43/1';
 const JOHN_1_1_TEXT = 'In the beginning was the Word, and the Word was with God, and the Word was God.';

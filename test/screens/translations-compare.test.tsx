@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { ASV_TEXT, createOnlineServices, KJV_TEXT, WEB_TEXT } from './translation-fixtures';
 import { pressButton, runAction } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
+import { ASV_TEXT, createOnlineServices, KJV_TEXT, WEB_TEXT } from '../support/translation-fixtures';
 
 const JOHN_3_16_URL = '/compare?verseIds=43003016';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { ASV_TEXT, createOnlineServices, KJV_TEXT } from './translation-fixtures';
 import { writeSettings } from '../../src/data/settings/settings-store';
 import type { TranslationFailure } from '../../src/services/translation-source';
 import { advanceTime, pressButton, runAction, setAppState } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import type { TestServices } from '../support/test-services';
+import { ASV_TEXT, createOnlineServices, KJV_TEXT } from '../support/translation-fixtures';
 
 const JOHN_3_16_URL = '/read/43/3?verse=16';
 const KJV_JOHN_3_PATH = '/api/translations/kjv/43/3';
@@ -117,6 +117,17 @@ it('falls back with no request when the device is offline and the chapter is not
 
   expect(screen.getByText('Couldn’t load the KJV while offline. Showing the ASV.')).toBeOnTheScreen();
   expect(services.translationSource.requestPaths).toEqual([]);
+});
+
+it('downloads a chapter that was opened offline when it opens again online', async () => {
+  services.networkMonitor.setOnline(false);
+  await openReader();
+  await pressButton(/^Next chapter/);
+  await runAction(() => services.networkMonitor.setOnline(true));
+
+  await pressButton(/^Previous chapter/);
+
+  expect(screen.getByRole('button', { name: 'Translation: KJV' })).toBeOnTheScreen();
 });
 
 it('explains a build with no server address, and offers no Retry', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createOnlineServices, KJV_TEXT, selectTranslation } from './translation-fixtures';
 import { enterText, pressButton, pressByRole, runAction } from '../support/interactions';
 import { renderApp } from '../support/render-app';
+import { createOnlineServices, KJV_TEXT, selectTranslation } from '../support/translation-fixtures';
 
 const JOHN_3_16_URL = '/read/43/3?verse=16';
 

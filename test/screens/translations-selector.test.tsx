@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { ASV_TEXT, createOnlineServices, KJV_TEXT, selectTranslation } from './translation-fixtures';
 import { readSettings, writeSettings } from '../../src/data/settings/settings-store';
 import { pressButton, pressByRole, runAction } from '../support/interactions';
 import { renderApp } from '../support/render-app';
+import { ASV_TEXT, createOnlineServices, KJV_TEXT, selectTranslation } from '../support/translation-fixtures';
 
 const JOHN_3_16_URL = '/read/43/3?verse=16';
 

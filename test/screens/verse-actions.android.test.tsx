@@ -1,5 +1,5 @@
-import { getVerse, pressVerses } from './reader-helpers';
 import { pressHardwareBack } from '../support/interactions';
+import { getVerse, pressVerses } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 
 it('clears the selection and stays in the Reader on the system Back', async () => {

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getVerse, pressVerses } from './reader-helpers';
 import { listFavorites } from '../../src/data/favorites/favorite-store';
 import { listHighlights } from '../../src/data/highlights/highlight-store';
 import * as textSegments from '../../src/domain/text-segments';
 import { pressButton, pressByRole, runAction } from '../support/interactions';
+import { getVerse, pressVerses } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 
 const JOHN_1 = { startVerseId: 43_001_001, endVerseId: 43_001_999 };

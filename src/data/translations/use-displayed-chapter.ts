@@ -4,7 +4,8 @@ import type { FailedFetch } from './fetch-result';
 import { useOnlineChapters } from './use-online-chapters';
 import { useSelectedTranslationId } from './use-selected-translation-id';
 import { BUNDLED_TRANSLATION_ID, type Chapter } from '../../domain/verse';
-import type { ChapterLocation } from '../../domain/verse-id';
+import { decodeVerseId } from '../../domain/verse-id';
+import { getTranslationChapterLocation } from '../../domain/versification';
 import { useBundledChapter } from '../verses/verse-queries';
 
 export interface TranslationFallback extends FailedFetch {
@@ -20,12 +21,16 @@ export interface DisplayedChapter {
   fallback: TranslationFallback | null;
 }
 
-/** Returns the chapter in the selected translation, or the bundled chapter when that one is unavailable. */
-export function useDisplayedChapter({ bookId, chapter }: ChapterLocation): DisplayedChapter {
+/**
+ * Returns the chapter that holds `bundledVerseId` in the selected translation, or in the bundled text when that
+ * translation is unavailable. The two can have different chapter numbers.
+ */
+export function useDisplayedChapter(bundledVerseId: number): DisplayedChapter {
   const translationId = useSelectedTranslationId();
   const isBundled = translationId === BUNDLED_TRANSLATION_ID;
-  const { data: bundledChapter } = useBundledChapter({ bookId, chapter });
-  const onlineChapters = useOnlineChapters(isBundled ? [] : [{ translationId, bookId, chapter }]);
+  const { data: bundledChapter } = useBundledChapter(decodeVerseId(bundledVerseId));
+  const request = { translationId, ...getTranslationChapterLocation(translationId, bundledVerseId) };
+  const onlineChapters = useOnlineChapters(isBundled ? [] : [request]);
 
   const bundledResult: DisplayedChapter = { chapter: bundledChapter, isDownloading: false, fallback: null };
   if (isBundled) return bundledResult;

@@ -1,4 +1,4 @@
-import { useMutation, useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueries, type Query, type UseQueryResult } from '@tanstack/react-query';
 
 import { getCachedChapter, upsertCachedChapter } from './cached-chapter-store';
 import { executeRequest, MANUAL_RETRY_QUERY_OPTIONS, type FailedFetch, type FetchResult } from './fetch-result';
@@ -68,7 +68,13 @@ function useDownloadQueries(requests: readonly ChapterRequest[]): UseQueryResult
       ...MANUAL_RETRY_QUERY_OPTIONS,
       queryKey: ['translations', 'downloaded-chapter', request],
       queryFn: () => executeRequest(networkMonitor, () => downloadChapter(request)),
+      refetchOnMount: ({ state }: Query<FetchResult<Chapter>>) => (wasSkippedOffline(state.data) ? 'always' : false),
       meta: { readTables: ['cached_chapters'] as const },
     })),
   });
+}
+
+/** No request was sent for such a result, so downloading the chapter when it opens again is not a retry. */
+function wasSkippedOffline(result: FetchResult<Chapter> | undefined): boolean {
+  return result?.status === 'failed' && result.failure === 'offline';
 }

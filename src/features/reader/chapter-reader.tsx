@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ChapterControls } from './chapter-controls';
 import { FloatingToolbar, useToolbarHeight } from './floating-toolbar';
@@ -6,6 +7,7 @@ import { ReaderHeader } from './reader-header';
 import { useChapterAnnotations } from './use-chapter-annotations';
 import { useHistoryRecording } from './use-history-recording';
 import { usePositionTracker } from './use-position-tracker';
+import { useReplaceChapter } from './use-replace-chapter';
 import { useVerseSelection } from './use-verse-selection';
 import { VerseActionsSheet } from './verse-actions/verse-actions-sheet';
 import { useIsFlashActive } from './verse-list/verse-flash';
@@ -15,28 +17,32 @@ import { useBundledChapter } from '../../data/verses/verse-queries';
 import { getAnnotationRange } from '../../domain/reader/chapter-verses';
 import type { ReaderRoute } from '../../domain/reader/reader-route';
 import { formatChapterReference } from '../../domain/reference-format';
-import { getChapterRange } from '../../domain/verse-id';
+import { containsVerse, decodeVerseId, getChapterRange } from '../../domain/verse-id';
+import { getTranslationChapterLocation } from '../../domain/versification';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { SpeechControls, useSpeechPlayback } from '../speech';
-import { TranslationFallbackBanner } from '../translations';
+import { RenumberingBanner, TranslationFallbackBanner } from '../translations';
 
 /** The Reader for one `route`, which must not change while it is mounted. */
 export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
-  const { location, targetRange } = route;
-  const { startVerseId } = targetRange ?? getChapterRange(location);
-  const displayedChapter = useDisplayedChapter(location);
-  const { chapter } = displayedChapter;
+  // The route uses the bundled numbering. A translation can reorder its verses or print them in another chapter.
+  const { targetRange } = route;
+  const { startVerseId } = targetRange ?? getChapterRange(route.location);
+  const displayedChapter = useDisplayedChapter(startVerseId);
+  const { chapter, fallback } = displayedChapter;
+  const location = chapter ?? route.location;
   const verses = chapter?.verses ?? [];
+  const targetVerse = targetRange && verses.find(({ id }) => containsVerse(targetRange, id));
   const annotations = useChapterAnnotations(getAnnotationRange(location, verses));
-  // The route uses the bundled numbering in every translation.
-  const hasStartVerse = useBundledChapter(location).data?.verses.some(({ id }) => id === startVerseId);
+  const hasStartVerse = useBundledChapter(route.location).data?.verses.some(({ id }) => id === startVerseId);
   const isTextVisible = hasStartVerse === true && chapter !== undefined && annotations !== undefined;
 
   const selection = useVerseSelection(verses);
   const playback = useSpeechPlayback(verses);
-  const position = usePositionTracker(startVerseId, isTextVisible);
+  const position = usePositionTracker(targetVerse?.id ?? startVerseId, isTextVisible);
   const isFlashActive = useIsFlashActive(isTextVisible);
+  const replaceChapter = useReplaceChapter();
   useHistoryRecording(location, isTextVisible ? chapter.translationId : undefined);
 
   const toolbarHeight = useToolbarHeight();
@@ -44,14 +50,31 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const bottomPadding = Math.max(toolbarHeight, sheetHeight);
 
+  function keepTopVerseInView(translationId: string): void {
+    const topVerseId = position.getTopVerseId();
+    const topVerseChapter = getTranslationChapterLocation(translationId, topVerseId).chapter;
+    const routeChapter = getTranslationChapterLocation(translationId, startVerseId).chapter;
+    if (topVerseChapter === routeChapter) return;
+    const topLocation = decodeVerseId(topVerseId);
+    replaceChapter(topLocation, topLocation.verse);
+  }
+
   if (hasStartVerse === false) {
     return <NotFoundScreen message={`${formatChapterReference(location)} doesn’t have that verse.`} />;
   }
 
   return (
     <Screen>
-      <ReaderHeader location={location} displayedChapter={displayedChapter} onSheetOpen={selection.clearSelection} />
-      <TranslationFallbackBanner fallback={displayedChapter.fallback} />
+      <ReaderHeader
+        location={location}
+        displayedChapter={displayedChapter}
+        onSheetOpen={selection.clearSelection}
+        onTranslationSelect={keepTopVerseInView}
+      />
+      {fallback && <TranslationFallbackBanner fallback={fallback} style={styles.banner} />}
+      {chapter && targetRange && (
+        <RenumberingBanner translationId={chapter.translationId} range={targetRange} style={styles.banner} />
+      )}
       {isTextVisible && (
         <>
           <VerseList
@@ -62,7 +85,7 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
             selection={selection}
             position={position}
             spokenVerseId={playback.currentVerseId}
-            isFlashActive={isFlashActive}
+            flashedVerseId={isFlashActive && targetVerse ? targetVerse.id : null}
             obscuredHeight={selection.selectedVerses.length > 0 ? bottomPadding : toolbarHeight}
             bottomPadding={bottomPadding}
           />
@@ -85,3 +108,7 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 16, marginBottom: 4 },
+});

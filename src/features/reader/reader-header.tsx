@@ -21,6 +21,7 @@ interface ReaderHeaderProps {
   location: ChapterLocation;
   displayedChapter: DisplayedChapter;
   onSheetOpen: () => void;
+  onTranslationSelect: (translationId: string) => void;
 }
 
 type SheetName = 'chapter-picker' | 'text-settings';
@@ -28,7 +29,12 @@ type SheetName = 'chapter-picker' | 'text-settings';
 /** In a narrower header, a long book name pushes the chapter number out of its chip. */
 const FULL_REFERENCE_MIN_WIDTH = 370;
 
-export function ReaderHeader({ location, displayedChapter, onSheetOpen }: ReaderHeaderProps): ReactElement {
+export function ReaderHeader({
+  location,
+  displayedChapter,
+  onSheetOpen,
+  onTranslationSelect,
+}: ReaderHeaderProps): ReactElement {
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const { isNarrow, onLayout } = useNarrowLayout(FULL_REFERENCE_MIN_WIDTH);
   const reference = formatChapterReference(location);
@@ -60,7 +66,7 @@ export function ReaderHeader({ location, displayedChapter, onSheetOpen }: Reader
           trailingIcon={ChevronDown}
           onPress={() => openSheet('chapter-picker')}
         />
-        <TranslationSelector displayedChapter={displayedChapter} />
+        <TranslationSelector displayedChapter={displayedChapter} onSelect={onTranslationSelect} />
         {openSheetName === 'chapter-picker' && <ChapterPickerSheet currentLocation={location} onClose={closeSheet} />}
         {openSheetName === 'text-settings' && (
           <Sheet title="Text" backdrop="transparent" onClose={closeSheet}>

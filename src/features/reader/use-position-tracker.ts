@@ -13,30 +13,34 @@ export interface PositionTracker {
 
 const SAVE_DEBOUNCE_MS = 500;
 
-/** While `isTextVisible`, the top verse is also stored as the position for "Continue reading". */
+/**
+ * While `isTextVisible`, the top verse is also stored as the position for "Continue reading".
+ * `initialVerseId` can change with the translation, and applies until another verse is scrolled to the top.
+ */
 export function usePositionTracker(initialVerseId: number, isTextVisible: boolean): PositionTracker {
-  const topVerseIdRef = useRef(initialVerseId);
+  const scrolledVerseIdRef = useRef<number | null>(null);
+  const getTopVerseId = useCallback(() => scrolledVerseIdRef.current ?? initialVerseId, [initialVerseId]);
   const savePosition = useSaveReadingPosition();
   const scheduleSave = useDebouncedCallback(savePosition, SAVE_DEBOUNCE_MS);
 
   // Another Reader above this one in the stack overwrites the position, so each focus stores it again.
   useFocusEffect(
     useCallback(() => {
-      if (isTextVisible) scheduleSave(topVerseIdRef.current);
+      if (isTextVisible) scheduleSave(getTopVerseId());
       return () => scheduleSave.flush();
-    }, [isTextVisible, scheduleSave]),
+    }, [isTextVisible, getTopVerseId, scheduleSave]),
   );
   useAppStateChange(() => scheduleSave.flush());
 
   return useMemo(
     () => ({
-      getTopVerseId: () => topVerseIdRef.current,
+      getTopVerseId,
       setTopVerseId: (verseId) => {
-        if (verseId === topVerseIdRef.current) return;
-        topVerseIdRef.current = verseId;
+        if (verseId === getTopVerseId()) return;
+        scrolledVerseIdRef.current = verseId === initialVerseId ? null : verseId;
         scheduleSave(verseId);
       },
     }),
-    [scheduleSave],
+    [initialVerseId, getTopVerseId, scheduleSave],
   );
 }

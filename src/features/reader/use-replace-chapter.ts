@@ -7,7 +7,12 @@ import type { ChapterLocation } from '../../domain/verse-id';
  * Returns a function that shows another chapter in this Reader, so Back still returns to the screen that opened it.
  * `router.replace` would play the forward transition, also for the previous chapter.
  */
-export function useReplaceChapter(): (location: ChapterLocation) => void {
+export function useReplaceChapter(): (location: ChapterLocation, verse?: number) => void {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  return ({ bookId, chapter }) => navigation.replaceParams({ bookId: String(bookId), chapter: String(chapter) });
+  return ({ bookId, chapter }, verse) =>
+    navigation.replaceParams({
+      bookId: String(bookId),
+      chapter: String(chapter),
+      ...(verse !== undefined && { verse: String(verse) }),
+    });
 }

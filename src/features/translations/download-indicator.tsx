@@ -10,5 +10,8 @@ interface DownloadIndicatorProps {
 
 export function DownloadIndicator({ label, style }: DownloadIndicatorProps): ReactElement {
   const colors = useColors();
-  return <ActivityIndicator accessible role="progressbar" aria-label={label} color={colors.accent} style={style} />;
+  // Unlike View, ActivityIndicator does not convert aria-label.
+  return (
+    <ActivityIndicator accessible role="progressbar" accessibilityLabel={label} color={colors.accent} style={style} />
+  );
 }

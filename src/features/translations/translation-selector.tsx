@@ -10,10 +10,12 @@ import { Chip } from '../../ui/chip';
 
 interface TranslationSelectorProps {
   displayedChapter: DisplayedChapter;
+  /** Called after the choice is stored. */
+  onSelect: (translationId: string) => void;
 }
 
 /** The pill that names the translation on screen, and the sheet that it opens. */
-export function TranslationSelector({ displayedChapter }: TranslationSelectorProps): ReactElement {
+export function TranslationSelector({ displayedChapter, onSelect }: TranslationSelectorProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedTranslationId = useSelectedTranslationId();
   const label = formatTranslationLabel(displayedChapter.chapter?.translationId ?? selectedTranslationId);
@@ -23,7 +25,7 @@ export function TranslationSelector({ displayedChapter }: TranslationSelectorPro
       {displayedChapter.isDownloading && (
         <DownloadIndicator label={`Loading the ${formatTranslationLabel(selectedTranslationId)}`} />
       )}
-      {isSheetOpen && <TranslationSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <TranslationSheet onSelect={onSelect} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -13,7 +13,12 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 
-export function TranslationSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface TranslationSheetProps {
+  onSelect: (translationId: string) => void;
+  onClose: () => void;
+}
+
+export function TranslationSheet({ onSelect, onClose }: TranslationSheetProps): ReactElement {
   const selectedTranslationId = useSelectedTranslationId();
   const onlineTranslations = useOnlineTranslations();
   const updateSettings = useUpdateSettings();
@@ -22,6 +27,7 @@ export function TranslationSheet({ onClose }: { onClose: () => void }): ReactEle
 
   function selectTranslation(translationId: string): void {
     updateSettings({ translationId });
+    onSelect(translationId);
     onClose();
   }
 

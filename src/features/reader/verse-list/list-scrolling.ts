@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type { NativeScrollEvent } from 'react-native';
 
 import { getRevealOffset, type ScrollAlignment, type VerticalBounds } from '../../../domain/reader/scroll-offset';
 import type { ChapterVerse } from '../../../domain/verse';
@@ -10,6 +11,7 @@ export type VerseListHandle = FlashListRef<ChapterVerse>;
 
 /** A row with less than this height in the viewport shows no whole line of text. */
 const MIN_VISIBLE_HEIGHT = 32;
+const ROUNDING_TOLERANCE = 1;
 
 function getRowBounds(list: VerseListHandle, index: number): VerticalBounds | null {
   const layout = list.getLayout(index);
@@ -25,11 +27,15 @@ export function getTopRowIndex(list: VerseListHandle): number {
   return visibleHeight < MIN_VISIBLE_HEIGHT ? index + 1 : index;
 }
 
+export function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentOffset.y + layoutMeasurement.height >= contentSize.height - ROUNDING_TOLERANCE;
+}
+
 export function scrollRowToTop(list: VerseListHandle, index: number): void {
   const row = getRowBounds(list, index);
   // FlashList anchors later layout changes to the first visible row.
   // The extra point keeps rounding from making that the previous row.
-  if (row) list.scrollToOffset({ offset: row.top + 1, animated: false });
+  if (row) list.scrollToOffset({ offset: row.top + ROUNDING_TOLERANCE, animated: false });
 }
 
 interface RevealOptions {

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getTopRowIndex, revealRow, scrollRowToTop, type VerseListHandle } from './list-scrolling';
+import { getTopRowIndex, isScrolledToEnd, revealRow, scrollRowToTop, type VerseListHandle } from './list-scrolling';
 import { getVerseIndex } from '../../../domain/reader/chapter-verses';
 import type { ChapterVerse } from '../../../domain/verse';
 import type { ReaderTypography } from '../text-settings/use-reader-typography';
@@ -19,7 +20,7 @@ interface VerseScrollingOptions {
 
 interface ScrollingProps {
   ref: RefObject<VerseListHandle | null>;
-  onScroll: () => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
 /**
@@ -44,8 +45,12 @@ export function useVerseScrolling({
   const listRef = useRef<VerseListHandle>(null);
   const isMotionReduced = useReducedMotion();
 
-  function handleScroll(): void {
-    const topVerse = listRef.current && verses[getTopRowIndex(listRef.current)];
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (!listRef.current) return;
+    const topIndex = getTopRowIndex(listRef.current);
+    // The last verses cannot scroll to the top, so one that the Reader opened at remains the position.
+    if (isScrolledToEnd(nativeEvent) && getVerseIndex(verses, position.getTopVerseId()) > topIndex) return;
+    const topVerse = verses[topIndex];
     if (topVerse) position.setTopVerseId(topVerse.id);
   }
 

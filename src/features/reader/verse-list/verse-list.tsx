@@ -24,7 +24,7 @@ interface VerseListProps {
   selection: VerseSelection;
   position: PositionTracker;
   spokenVerseId: number | null;
-  isFlashActive: boolean;
+  flashedVerseId: number | null;
   /** The height of the toolbar or sheet that covers the bottom of the list. */
   obscuredHeight: number;
   /** At least `obscuredHeight`, so that the last verse can scroll into view. */
@@ -43,13 +43,12 @@ export const VerseList = memo(function VerseList({
   selection,
   position,
   spokenVerseId,
-  isFlashActive,
+  flashedVerseId,
   obscuredHeight,
   bottomPadding,
 }: VerseListProps): ReactElement {
   const { verses, translationId } = chapter;
   const { selectedVerses, lastSelectedVerseId, toggleVerse, selectVerse } = selection;
-  const flashedVerseId = isFlashActive && targetRange ? targetRange.startVerseId : null;
   const typography = useReaderTypography();
   const scrollingProps = useVerseScrolling({
     verses,

@@ -1,7 +1,7 @@
+import { pressButton, pressByRole } from './interactions';
+import { createUserDatabasePath } from './test-database';
+import { createTestServices, type TestServices } from './test-services';
 import { writeSettings } from '../../src/data/settings/settings-store';
-import { pressButton, pressByRole } from '../support/interactions';
-import { createUserDatabasePath } from '../support/test-database';
-import { createTestServices, type TestServices } from '../support/test-services';
 
 // The words that tell John 3:16 apart in each translation.
 export const ASV_TEXT = /whosoever believeth on him should not perish/;
