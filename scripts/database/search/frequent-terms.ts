@@ -7,26 +7,34 @@ import {
   type IndexTerm,
 } from '../../../src/domain/search/index-term';
 
+export interface FrequentTerm {
+  term: IndexTerm;
+  occurrenceCount: number;
+}
+
 /** FTS5 ranks a rarer term at query time, at a cost proportional to its number of verses. */
 const MIN_OCCURRENCE_COUNT = 250;
 
 /** Returns every word, lemma, prefix and phrase that is frequent in the ASV. */
-export function listFrequentTerms(corpus: readonly ParallelVerse[], vocabulary: Vocabulary): IndexTerm[] {
+export function listFrequentTerms(corpus: readonly ParallelVerse[], vocabulary: Vocabulary): FrequentTerm[] {
   const tokenLists = corpus.map(({ asv }) => asv.words.flatMap(({ parts }) => parts));
   const lemmaLists = corpus.map(({ asv }) => listLemmas(vocabulary, asv));
   return [
-    ...listFrequentPhrases(tokenLists).map(createExactTerm),
-    ...listFrequentPhrases(lemmaLists).map(createLemmaTerm),
-    ...listFrequentPrefixes(tokenLists.flat()).map((prefix) => createPrefixTerm([prefix])),
+    ...listFrequentPhrases(tokenLists, createExactTerm),
+    ...listFrequentPhrases(lemmaLists, createLemmaTerm),
+    ...listFrequentPrefixes(tokenLists.flat()),
   ];
 }
 
 /** Returns the frequent phrases of one or more tokens. Only a frequent phrase can start a longer frequent one. */
-function listFrequentPhrases(tokenLists: readonly string[][]): string[][] {
+function listFrequentPhrases(
+  tokenLists: readonly string[][],
+  createTerm: (tokens: string[]) => IndexTerm,
+): FrequentTerm[] {
   // Null ends each verse.
   const tokens = tokenLists.flatMap((verseTokens) => [...verseTokens, null]);
 
-  function extendPhrase(phrase: readonly string[], startPositions: readonly number[]): string[][] {
+  function extendPhrase(phrase: readonly string[], startPositions: readonly number[]): FrequentTerm[] {
     const positionsByNextToken = new Map<string, number[]>();
     for (const position of startPositions) {
       const nextToken = tokens[position + phrase.length];
@@ -37,13 +45,16 @@ function listFrequentPhrases(tokenLists: readonly string[][]): string[][] {
     }
     return [...positionsByNextToken]
       .filter(([, positions]) => positions.length >= MIN_OCCURRENCE_COUNT)
-      .flatMap(([token, positions]) => [[...phrase, token], ...extendPhrase([...phrase, token], positions)]);
+      .flatMap(([token, positions]) => [
+        { term: createTerm([...phrase, token]), occurrenceCount: positions.length },
+        ...extendPhrase([...phrase, token], positions),
+      ]);
   }
 
   return extendPhrase([], [...tokens.keys()]);
 }
 
-function listFrequentPrefixes(tokens: readonly string[]): string[] {
+function listFrequentPrefixes(tokens: readonly string[]): FrequentTerm[] {
   const counts = new Map<string, number>();
   for (const token of tokens) {
     for (let length = 1; length <= token.length; length++) {
@@ -51,5 +62,7 @@ function listFrequentPrefixes(tokens: readonly string[]): string[] {
       counts.set(prefix, (counts.get(prefix) ?? 0) + 1);
     }
   }
-  return [...counts].filter(([, count]) => count >= MIN_OCCURRENCE_COUNT).map(([prefix]) => prefix);
+  return [...counts]
+    .filter(([, count]) => count >= MIN_OCCURRENCE_COUNT)
+    .map(([prefix, occurrenceCount]) => ({ term: createPrefixTerm([prefix]), occurrenceCount }));
 }

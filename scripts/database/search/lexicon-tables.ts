@@ -6,8 +6,11 @@ import { buildRelatedLemmas, readAsvWords } from './related-words';
 import { getFormLemma, listSecondarySpellings, type Vocabulary } from './vocabulary';
 import { readPackageData } from '../../../server/sources/package-data';
 
-/** SCOWL's frequency levels up to 35, which make a small dictionary. */
-const ENGLISH_WORD_LISTS = [10, 20, 35].flatMap((level) => [`english-words-${level}`, `american-words-${level}`]);
+/** SCOWL's frequency levels up to 50, which make a medium-sized dictionary. */
+const ENGLISH_WORD_LISTS = [10, 20, 35, 40, 50].flatMap((level) => [
+  `english-words-${level}`,
+  `american-words-${level}`,
+]);
 
 /** Creates `word_forms` and `lemmas`. */
 export function buildLexiconTables(

@@ -1,17 +1,7 @@
+import { splitUnknownCompounds, type AnalyzedQuery } from '../../domain/search/analyzed-query';
 import { listLookupForms, type Lexicon, type LexiconEntry } from '../../domain/search/lexicon';
-import {
-  listPrefixes,
-  listTermWords,
-  parseQuery,
-  splitUnknownCompounds,
-  type QueryTerm,
-} from '../../domain/search/query-parser';
+import { listPrefixes, listTermWords, parseQuery, type QueryTerm } from '../../domain/search/query-parser';
 import type { SqlExecutor } from '../../services/database';
-
-export interface AnalyzedQuery {
-  terms: QueryTerm[];
-  lexicon: Lexicon;
-}
 
 interface LexiconRow {
   form: string;
@@ -25,7 +15,7 @@ interface LexiconRow {
 export async function analyzeQuery(executor: SqlExecutor, query: string): Promise<AnalyzedQuery> {
   const terms = parseQuery(query);
   const lexicon = await loadLexicon(executor, listFormsToLoad(terms), listPrefixes(terms));
-  return { terms: splitUnknownCompounds(terms, lexicon), lexicon };
+  return { text: query.trim(), terms: splitUnknownCompounds(terms, lexicon), lexicon };
 }
 
 /** Loads the entries of `forms`, and of each compound whose first part is shorter than one of its `prefixes`. */
@@ -37,13 +27,15 @@ export async function loadLexicon(
   // '~' sorts after every letter and digit.
   const rows = await executor.selectRows<LexiconRow>(
     `SELECT form, lemma, spellings, related_lemmas AS relatedLemmas, asv_words AS asvWords
-     FROM word_forms CROSS JOIN lemmas USING (lemma)
-     WHERE form IN (
-       SELECT value FROM json_each(?)
-       UNION ALL
-       SELECT form
-       FROM json_each(?) AS prefix CROSS JOIN word_forms ON form BETWEEN prefix.value AND prefix.value || '~'
-       WHERE first_part_length < length(prefix.value))`,
+     FROM json_each(?) AS requested
+     CROSS JOIN word_forms ON form = requested.value
+     CROSS JOIN lemmas USING (lemma)
+     UNION ALL
+     SELECT form, lemma, spellings, related_lemmas, asv_words
+     FROM json_each(?) AS prefix
+     CROSS JOIN word_forms ON form BETWEEN prefix.value AND prefix.value || '~'
+     CROSS JOIN lemmas USING (lemma)
+     WHERE first_part_length < length(prefix.value)`,
     [JSON.stringify(forms), JSON.stringify(prefixes)],
   );
   return new Map(rows.map((row) => [row.form, parseLexiconRow(row)]));

@@ -2,7 +2,7 @@ import { analyzeQuery } from './lexicon-store';
 import { loadPostingLists } from './posting-list-store';
 import { getVerseTable } from './verse-table-store';
 import { findMatchSet, rankMatches } from '../../domain/search/match-evaluation';
-import { buildMatchPlan, listClauseTerms } from '../../domain/search/match-plan';
+import { buildMatchPlan, listPlanTerms } from '../../domain/search/match-plan';
 import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
 import { MAX_RANKED_MATCH_COUNT, type SearchMatches, type VerseResult } from '../../domain/search/search-result';
 import { buildHighlightPattern, buildSnippet } from '../../domain/search/snippet';
@@ -16,13 +16,8 @@ export const SEARCH_PAGE_SIZE = 30;
 export async function findMatches(executor: SqlExecutor, request: SearchRequest): Promise<SearchMatches> {
   const query = getQueryStatus(request.query) === 'valid' ? request.query : '';
   const verseTable = await getVerseTable(executor);
-  const { terms, lexicon } = await analyzeQuery(executor, query);
-  const plan = buildMatchPlan(terms, lexicon);
-  const postingLists = await loadPostingLists(executor, plan.requiredClauses.flatMap(listClauseTerms), [
-    ...plan.excludedClauses.flatMap(listClauseTerms),
-    ...plan.typedOrderTerms,
-    ...plan.typedFormTerms,
-  ]);
+  const plan = buildMatchPlan(await analyzeQuery(executor, query));
+  const postingLists = await loadPostingLists(executor, listPlanTerms(plan));
 
   const unfilteredSet = findMatchSet(plan, postingLists);
   const matchSet = createFilterSet(verseTable, request).intersection(unfilteredSet);

@@ -1,82 +1,58 @@
 import { uniqBy } from 'es-toolkit/array';
 import { TypedFastBitSet } from 'typedfastbitset';
 
+import { parseUint16Blob, parseUint32Blob } from './blob';
+import { getVerseTable } from './verse-table-store';
 import type { IndexTerm } from '../../domain/search/index-term';
 import type { PostingList, PostingLists } from '../../domain/search/posting-list';
+import { createVerseSet, type VerseTable } from '../../domain/search/verse-table';
 import type { SqlExecutor } from '../../services/database';
 
 interface PostingListRow {
   expression: string;
-  /** 16-bit integers for a precomputed list, and a JSON array for any other. */
-  verseIndexes: Uint8Array | string;
-  /** The 32-bit words of the bit set. When it is present, `verseIndexes` ranks every verse. */
-  bitmap: Uint8Array | null;
+  /** A BLOB for a precomputed term, and a JSON array of verse indexes for any other. */
+  postings: Uint8Array | string;
+  isBitmap: 0 | 1 | null;
+  isRanked: 0 | 1;
 }
 
-/** Selects the indexes of the verses that match `term.expression` in `term.fts_table`, as a JSON array. */
+/** FTS5's rank is a negative BM25 score, which a popularity of 100 doubles. */
+const INDEX_RANK_SQL = `iif(term.value ->> 'isRanked', rank * (100 + popularity), 0)`;
+
+/** Selects a JSON array of the verse indexes of the `IndexTerm` in `term.value`. The build stores what this returns. */
 export const VERSE_INDEXES_SQL = `
-  CASE term.fts_table
+  CASE term.value ->> 'table'
     WHEN 'verses_fts' THEN (
-      SELECT json_group_array(verse_index)
-      FROM verses_fts(term.expression) CROSS JOIN search_verses ON verse_id = verses_fts.rowid)
-    ELSE (SELECT json_group_array(rowid) FROM lemmas_fts(term.expression))
-  END`;
-
-/** The same in rank order. FTS5's rank is a negative BM25 score, and a popularity of 100 doubles it. */
-export const RANKED_VERSE_INDEXES_SQL = `
-  CASE term.fts_table
-    WHEN 'verses_fts' THEN (
-      SELECT json_group_array(verse_index ORDER BY rank * (100 + popularity), verse_index)
-      FROM verses_fts(term.expression) CROSS JOIN search_verses ON verse_id = verses_fts.rowid)
+      SELECT json_group_array(verse_index ORDER BY ${INDEX_RANK_SQL}, verse_index)
+      FROM verses_fts(term.value ->> 'expression') CROSS JOIN search_verses ON verse_id = verses_fts.rowid)
     ELSE (
-      SELECT json_group_array(verse_index ORDER BY rank * (100 + popularity), verse_index)
-      FROM lemmas_fts(term.expression) CROSS JOIN search_verses ON verse_index = lemmas_fts.rowid)
+      SELECT json_group_array(verse_index ORDER BY ${INDEX_RANK_SQL}, verse_index)
+      FROM lemmas_fts(term.value ->> 'expression') CROSS JOIN search_verses ON verse_index = lemmas_fts.rowid)
   END`;
 
-/**
- * Loads the posting lists of `rankedTerms` and `unrankedTerms` in one statement. A frequent term is read from
- * `precomputed_terms`, and any other from FTS5. Ranking reads a term's postings twice, so `unrankedTerms` may skip it.
- */
-export async function loadPostingLists(
-  executor: SqlExecutor,
-  rankedTerms: readonly IndexTerm[],
-  unrankedTerms: readonly IndexTerm[],
-): Promise<PostingLists> {
-  const terms = [
-    ...rankedTerms.map((term) => ({ ...term, isRanked: true })),
-    ...unrankedTerms.map((term) => ({ ...term, isRanked: false })),
-  ];
+/** Loads the posting lists of `terms` in one statement: a frequent term from `precomputed_terms`, any other from FTS5. */
+export async function loadPostingLists(executor: SqlExecutor, terms: readonly IndexTerm[]): Promise<PostingLists> {
   if (terms.length === 0) return new Map();
-
+  const verseTable = await getVerseTable(executor);
   const rows = await executor.selectRows<PostingListRow>(
-    `WITH term AS (
-       SELECT value ->> 'table' AS fts_table, value ->> 'expression' AS expression, value ->> 'isRanked' AS is_ranked
-       FROM json_each(?))
-     SELECT term.expression, bitmap.bytes AS bitmap,
-       CASE
-         WHEN ranking_id IS NOT NULL THEN ranking.bytes
-         WHEN is_ranked THEN ${RANKED_VERSE_INDEXES_SQL}
-         ELSE ${VERSE_INDEXES_SQL}
-       END AS verseIndexes
-     FROM term
-     LEFT JOIN precomputed_terms USING (expression)
-     LEFT JOIN precomputed_blobs AS ranking ON ranking.id = ranking_id
-     LEFT JOIN precomputed_blobs AS bitmap ON bitmap.id = bitmap_id`,
+    `SELECT term.value ->> 'expression' AS expression, term.value ->> 'isRanked' AS isRanked, is_bitmap AS isBitmap,
+       coalesce(bytes, ${VERSE_INDEXES_SQL}) AS postings
+     FROM json_each(?) AS term
+     LEFT JOIN precomputed_terms ON precomputed_terms.expression = term.value ->> 'expression'
+     LEFT JOIN precomputed_blobs ON precomputed_blobs.id = blob_id`,
     [JSON.stringify(uniqBy(terms, (term) => term.expression))],
   );
-  return new Map(rows.map((row) => [row.expression, parsePostingListRow(row)]));
+  return new Map(rows.map((row) => [row.expression, parsePostingListRow(row, verseTable)]));
 }
 
-function parsePostingListRow({ verseIndexes, bitmap }: PostingListRow): PostingList {
-  const rankedVerseIndexes: number[] | Uint16Array =
-    typeof verseIndexes === 'string' ? JSON.parse(verseIndexes) : new Uint16Array(copyBuffer(verseIndexes));
-  const verseSet = bitmap
-    ? TypedFastBitSet.fromWords(new Uint32Array(copyBuffer(bitmap)))
-    : new TypedFastBitSet(rankedVerseIndexes);
-  return { verseSet, rankedVerseIndexes };
-}
-
-/** A driver can return a BLOB as an unaligned view of a larger buffer. */
-function copyBuffer(bytes: Uint8Array): ArrayBuffer {
-  return new Uint8Array(bytes).buffer;
+function parsePostingListRow({ postings, isBitmap, isRanked }: PostingListRow, verseTable: VerseTable): PostingList {
+  const { defaultRanking } = verseTable;
+  if (typeof postings !== 'string' && isBitmap) {
+    return { verseSet: TypedFastBitSet.fromWords(parseUint32Blob(postings)), rankedVerseIndexes: defaultRanking };
+  }
+  const verseIndexes =
+    typeof postings === 'string' ? Uint16Array.from(JSON.parse(postings)) : parseUint16Blob(postings);
+  const verseSet = createVerseSet(verseTable);
+  verseIndexes.forEach((verseIndex) => verseSet.add(verseIndex));
+  return { verseSet, rankedVerseIndexes: isRanked ? verseIndexes : defaultRanking };
 }

@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useQuery,
@@ -36,20 +35,17 @@ const SEARCH_CACHE_TIME_MS = 30_000;
 
 /**
  * Runs `request`, and pages through its matches with `fetchNextPage`. `data` is undefined while the query is not
- * `valid`. The previous results stay, with `isPlaceholderData`, until the next ones load. Each request has its own cache
- * entry, so a slow earlier search cannot replace a later one.
+ * `valid`. Each request has its own cache entry, so a slow earlier search cannot replace a later one.
  */
 export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult<SearchResults> {
   const { database } = useServices();
-  const isValid = getQueryStatus(request.query) === 'valid';
   return useInfiniteQuery({
     queryKey: ['bible', 'search', 'matches', request],
     queryFn: ({ pageParam }: { pageParam: PageCursor | null }) => loadPage(database, request, pageParam),
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     select: mergePages,
-    enabled: isValid,
-    placeholderData: isValid ? keepPreviousData : undefined,
+    enabled: getQueryStatus(request.query) === 'valid',
     staleTime: Infinity,
     gcTime: SEARCH_CACHE_TIME_MS,
   });
@@ -61,8 +57,6 @@ export function useSearchSuggestions(matches: SearchMatches | undefined): UseQue
   return useQuery({
     queryKey: ['bible', 'search', 'suggestions', matches?.request],
     queryFn: matches ? () => findSuggestions(database, matches) : skipToken,
-    // The previous suggestions could repeat a new match, so they stay only while there is no match.
-    placeholderData: matches?.totalCount === 0 ? keepPreviousData : undefined,
     staleTime: Infinity,
     gcTime: SEARCH_CACHE_TIME_MS,
   });

@@ -1,7 +1,9 @@
-import { analyzeQuery } from './lexicon-store';
+import { uniq } from 'es-toolkit/array';
+
+import type { AnalyzedQuery } from '../../domain/search/analyzed-query';
+import { isFunctionWord } from '../../domain/search/function-words';
 import { findEntry } from '../../domain/search/lexicon';
 import { listIncludedWords, listPrefixes } from '../../domain/search/query-parser';
-import { replaceWords } from '../../domain/search/query-rewriting';
 import {
   MAX_LENGTH_DIFFERENCE,
   MIN_CORRECTED_WORD_LENGTH,
@@ -10,38 +12,74 @@ import {
 } from '../../domain/search/spelling';
 import type { SqlExecutor } from '../../services/database';
 
-/** A query with more unknown words is not a misspelled verse. */
-const MAX_UNKNOWN_WORD_COUNT = 4;
+export interface SpellingResult {
+  /** Maps each misspelled form to its correction. */
+  corrections: Map<string, string>;
+  /** True when the words that resemble no known word are at least as many as the correct ones. */
+  isNonsense: boolean;
+}
 
-/** Corrects the words of `query` that no indexed translation or word list has. Resolves to null when none changes. */
-export async function correctQuery(executor: SqlExecutor, query: string): Promise<string | null> {
-  const { terms, lexicon } = await analyzeQuery(executor, query);
-  const forms = new Set(listIncludedWords(terms).map((word) => word.form));
-  const unknownForms = [...forms].filter(
-    (form) => form.length >= MIN_CORRECTED_WORD_LENGTH && !findEntry(lexicon, form),
+/** Each misspelled word costs a scan of the vocabulary. Any word past this count is left uncorrected. */
+const MAX_CORRECTED_WORD_COUNT = 4;
+
+/** Each half of a run-together word must occur this often, or rare names would explain almost any string. */
+const MIN_SPLIT_WORD_OCCURRENCE_COUNT = 50;
+
+/** Finds corrections for the words that are neither in an indexed translation nor in the English word list. */
+export async function checkSpelling(executor: SqlExecutor, { terms, lexicon }: AnalyzedQuery): Promise<SpellingResult> {
+  const forms = uniq(listIncludedWords(terms).map(({ form }) => form));
+  const checkedForms = forms.filter((form) => form.length >= MIN_CORRECTED_WORD_LENGTH && !isFunctionWord(form));
+  const unknownForms = checkedForms.filter((form) => !findEntry(lexicon, form));
+  const misspelledForms = await listNonEnglishForms(executor, unknownForms);
+  const candidatesByForm = await loadCandidates(executor, misspelledForms.slice(0, MAX_CORRECTED_WORD_COUNT));
+
+  const prefixes = listPrefixes(terms);
+  const corrections = new Map<string, string>();
+  for (const [form, candidates] of candidatesByForm) {
+    const correction = selectCorrection(form, prefixes.includes(form), candidates);
+    if (correction) corrections.set(form, correction);
+  }
+
+  const uncorrectedCount = misspelledForms.length - corrections.size;
+  const correctCount = checkedForms.length - misspelledForms.length;
+  return { corrections, isNonsense: uncorrectedCount > 0 && uncorrectedCount >= correctCount };
+}
+
+async function listNonEnglishForms(executor: SqlExecutor, forms: readonly string[]): Promise<string[]> {
+  if (forms.length === 0) return [];
+  const rows = await executor.selectRows<{ form: string }>(
+    'SELECT value AS form FROM json_each(?) WHERE value NOT IN english_words',
+    [JSON.stringify(forms)],
   );
-  if (unknownForms.length === 0 || unknownForms.length > MAX_UNKNOWN_WORD_COUNT) return null;
+  return rows.map(({ form }) => form);
+}
 
-  // A misspelling rarely changes both ends of a word, so a candidate must share one of them.
+/**
+ * Loads three kinds of candidate for each of `forms`: its completions, words of a similar length that share its start
+ * or its end, and the two words that it could be with a space missing.
+ */
+async function loadCandidates(
+  executor: SqlExecutor,
+  forms: readonly string[],
+): Promise<Map<string, SpellingCandidate[]>> {
+  if (forms.length === 0) return new Map();
   const rows = await executor.selectRows<{ typedForm: string; candidates: string }>(
     `SELECT typed.value AS typedForm, (
        SELECT json_group_array(json_object('form', form, 'occurrenceCount', occurrence_count))
-       FROM word_forms
-       WHERE form BETWEEN typed.value AND typed.value || '~'
-         OR abs(length(form) - length(typed.value)) <= ?
-           AND (unicode(form) = unicode(typed.value) OR substr(form, -2) = substr(typed.value, -2))
+       FROM (
+         SELECT form, occurrence_count
+         FROM word_forms
+         WHERE instr(form, typed.value) = 1
+           OR (abs(length(form) - length(typed.value)) <= ?
+             AND (unicode(form) = unicode(typed.value) OR substr(form, -2) = substr(typed.value, -2)))
+         UNION ALL
+         SELECT head.form || ' ' || tail.form, min(head.occurrence_count, tail.occurrence_count)
+         FROM word_forms AS head
+         CROSS JOIN word_forms AS tail ON tail.form = substr(typed.value, length(head.form) + 1)
+         WHERE instr(typed.value, head.form) = 1 AND min(head.occurrence_count, tail.occurrence_count) >= ?)
      ) AS candidates
-     FROM json_each(?) AS typed
-     WHERE typed.value NOT IN english_words`,
-    [MAX_LENGTH_DIFFERENCE, JSON.stringify(unknownForms)],
+     FROM json_each(?) AS typed`,
+    [MAX_LENGTH_DIFFERENCE, MIN_SPLIT_WORD_OCCURRENCE_COUNT, JSON.stringify(forms)],
   );
-  const prefixes = listPrefixes(terms);
-  const corrections = new Map<string, string>();
-  for (const row of rows) {
-    const candidates: SpellingCandidate[] = JSON.parse(row.candidates);
-    const correction = selectCorrection(row.typedForm, prefixes.includes(row.typedForm), candidates);
-    if (correction) corrections.set(row.typedForm, correction);
-  }
-  const correctedQuery = replaceWords(query, corrections);
-  return correctedQuery === query.trim() ? null : correctedQuery;
+  return new Map(rows.map(({ typedForm, candidates }) => [typedForm, JSON.parse(candidates)]));
 }

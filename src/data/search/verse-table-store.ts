@@ -1,3 +1,4 @@
+import { parseUint16Blob, parseUint32Blob } from './blob';
 import { createVerseTable, type VerseTable } from '../../domain/search/verse-table';
 import type { SqlExecutor } from '../../services/database';
 
@@ -8,10 +9,11 @@ export async function getVerseTable(executor: SqlExecutor): Promise<VerseTable> 
   const cachedTable = verseTables.get(executor);
   if (cachedTable) return cachedTable;
 
-  const [row] = await executor.selectRows<{ verseIds: string }>(
-    'SELECT json_group_array(verse_id ORDER BY verse_id) AS verseIds FROM search_verses',
+  const [row] = await executor.selectRows<{ verseIds: Uint8Array; defaultRanking: Uint8Array }>(
+    'SELECT verse_ids AS verseIds, default_ranking AS defaultRanking FROM verse_table',
   );
-  const verseTable = createVerseTable(JSON.parse(row?.verseIds ?? '[]'));
+  if (!row) throw new Error('verse_table must have one row, found none');
+  const verseTable = createVerseTable(parseUint32Blob(row.verseIds), parseUint16Blob(row.defaultRanking));
   verseTables.set(executor, verseTable);
   return verseTable;
 }

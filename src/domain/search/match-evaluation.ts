@@ -1,8 +1,16 @@
-import { minBy } from 'es-toolkit/array';
-import { TypedFastBitSet } from 'typedfastbitset';
+import { minBy, uniq, zip } from 'es-toolkit/array';
+import type { TypedFastBitSet } from 'typedfastbitset';
 
+import type { IndexTerm } from './index-term';
 import { listClauseTerms, type Clause, type MatchPlan } from './match-plan';
-import { getPostingList, uniteTerms, type PostingLists } from './posting-list';
+import {
+  getPostingList,
+  intersectSets,
+  uniteSets,
+  uniteTerms,
+  type PostingList,
+  type PostingLists,
+} from './posting-list';
 
 /** Returns the verses that satisfy every required clause and no excluded clause. */
 export function findMatchSet(plan: MatchPlan, postingLists: PostingLists): TypedFastBitSet {
@@ -12,8 +20,8 @@ export function findMatchSet(plan: MatchPlan, postingLists: PostingLists): Typed
 }
 
 /**
- * Returns the best `limit` members of `matchSet`. Within a tier, verses keep the index rank of the rarest clause,
- * which is the clause with the most weight in BM25.
+ * Returns the best `limit` members of `matchSet`, tier by tier. Within a tier, verses keep the index rank of the rarest
+ * clause, which is the clause with the most weight in BM25.
  */
 export function rankMatches(
   matchSet: TypedFastBitSet,
@@ -21,58 +29,93 @@ export function rankMatches(
   postingLists: PostingLists,
   limit: number,
 ): number[] {
-  const rarestClause = minBy(plan.requiredClauses, (clause) => countVerses(clause, postingLists));
+  const rarestClause = minBy(plan.requiredClauses, (clause) =>
+    uniteTerms(listClauseTerms(clause), postingLists).size(),
+  );
   if (!rarestClause) return [];
 
-  const rankedVerseIndexes: number[] = [];
-  for (const tier of splitIntoTiers(matchSet, plan, postingLists)) {
-    for (const terms of [rarestClause.wholeWordTerms, rarestClause.completionTerms]) {
-      const rankings = terms.map((term) => getPostingList(term, postingLists).rankedVerseIndexes);
-      rankedVerseIndexes.push(...removeBestVerses(tier, rankings, limit - rankedVerseIndexes.length));
-    }
-  }
-  return rankedVerseIndexes;
+  // The tiers that fit share one pass over the ranking, which can list every verse.
+  const { fittingTiers, overflowTier } = splitAtLimit(splitIntoTiers(matchSet, plan, postingLists), limit);
+  const fittingVerses = listBestVerses(uniteSets(fittingTiers), rarestClause, postingLists, limit);
+  const rankedVerses = fittingTiers.flatMap((tier) => fittingVerses.filter((verseIndex) => tier.has(verseIndex)));
+  if (!overflowTier) return rankedVerses;
+  return rankedVerses.concat(listBestVerses(overflowTier, rarestClause, postingLists, limit - rankedVerses.length));
 }
 
 /** Partitions `matchSet`, best tier first: by typed order, then by whole words, then by typed forms. */
 function splitIntoTiers(matchSet: TypedFastBitSet, plan: MatchPlan, postingLists: PostingLists): TypedFastBitSet[] {
+  const prefixClauses = plan.requiredClauses.filter((clause) => clause.completionTerms.length > 0);
   const preferredSets = [
     ...plan.typedOrderTerms.map((term) => getPostingList(term, postingLists).verseSet),
-    intersectSets(plan.requiredClauses.map((clause) => uniteTerms(clause.wholeWordTerms, postingLists))),
+    intersectSets(prefixClauses.map((clause) => uniteTerms(clause.wholeWordTerms, postingLists))),
     intersectSets(plan.typedFormTerms.map((term) => getPostingList(term, postingLists).verseSet)),
   ];
   let tiers = [matchSet];
-  for (const preferredSet of preferredSets) {
+  for (const preferredSet of preferredSets.filter((verseSet) => !verseSet.isEmpty())) {
     tiers = tiers
-      .flatMap((tier) => [tier.clone().intersection(preferredSet), tier.clone().difference(preferredSet)])
+      .flatMap((tier) => [tier.new_intersection(preferredSet), tier.new_difference(preferredSet)])
       .filter((tier) => !tier.isEmpty());
   }
   return tiers;
 }
 
-/** Removes up to `limit` verses from `tier` and returns them in rank order. Several `rankings` are interleaved. */
-function removeBestVerses(tier: TypedFastBitSet, rankings: readonly ArrayLike<number>[], limit: number): number[] {
-  const verseCount = Math.min(limit, tier.size());
-  const rankCount = Math.max(0, ...rankings.map((ranking) => ranking.length));
-  const verseIndexes: number[] = [];
-  for (let rank = 0; rank < rankCount && verseIndexes.length < verseCount; rank++) {
-    for (const ranking of rankings) {
-      const verseIndex = ranking[rank];
-      if (verseIndex === undefined || !tier.has(verseIndex)) continue;
-      tier.remove(verseIndex);
-      verseIndexes.push(verseIndex);
-    }
+/** Returns the leading tiers that hold at most `limit` verses together, and the tier after them. */
+function splitAtLimit(
+  tiers: readonly TypedFastBitSet[],
+  limit: number,
+): { fittingTiers: TypedFastBitSet[]; overflowTier: TypedFastBitSet | null } {
+  const fittingTiers: TypedFastBitSet[] = [];
+  let verseCount = 0;
+  for (const tier of tiers) {
+    verseCount += tier.size();
+    if (verseCount > limit) return { fittingTiers, overflowTier: tier };
+    fittingTiers.push(tier);
   }
-  return verseIndexes.slice(0, verseCount);
+  return { fittingTiers, overflowTier: null };
 }
 
-function countVerses(clause: Clause, postingLists: PostingLists): number {
-  return uniteTerms(listClauseTerms(clause), postingLists).size();
+/** Returns up to `limit` members of `verseSet` in the rank order of `clause`: whole words, then completions. */
+function listBestVerses(
+  verseSet: TypedFastBitSet,
+  clause: Clause,
+  postingLists: PostingLists,
+  limit: number,
+): number[] {
+  const verseCount = Math.min(limit, verseSet.size());
+  const wholeWordVerses = interleaveRankings(verseSet, clause.wholeWordTerms, postingLists, verseCount);
+  if (wholeWordVerses.length === verseCount) return wholeWordVerses;
+
+  const completionSet = verseSet.new_difference(uniteTerms(clause.wholeWordTerms, postingLists));
+  const completionCount = verseCount - wholeWordVerses.length;
+  return wholeWordVerses.concat(
+    interleaveRankings(completionSet, clause.completionTerms, postingLists, completionCount),
+  );
 }
 
-/** Returns an empty set when `verseSets` is empty. */
-function intersectSets([firstSet, ...otherSets]: readonly TypedFastBitSet[]): TypedFastBitSet {
-  const intersection = firstSet?.clone() ?? new TypedFastBitSet();
-  for (const verseSet of otherSets) intersection.intersection(verseSet);
-  return intersection;
+/** Returns up to `limit` members of `verseSet`. The `terms` take turns, so each side of an `OR` appears near the top. */
+function interleaveRankings(
+  verseSet: TypedFastBitSet,
+  terms: readonly IndexTerm[],
+  postingLists: PostingLists,
+  limit: number,
+): number[] {
+  const rankings = terms.map((term) => filterRanking(getPostingList(term, postingLists), verseSet, limit));
+  if (rankings.length <= 1) return rankings[0] ?? [];
+  const verseIndexes = zip(...rankings)
+    .flat()
+    .filter((verseIndex) => verseIndex !== undefined);
+  return uniq(verseIndexes).slice(0, limit);
+}
+
+/** Returns the first `limit` verses of `postingList` that are in `verseSet`. */
+function filterRanking(postingList: PostingList, verseSet: TypedFastBitSet, limit: number): number[] {
+  const { rankedVerseIndexes } = postingList;
+  const sharedSet = verseSet.new_intersection(postingList.verseSet);
+  const verseCount = Math.min(limit, sharedSet.size());
+  const verseIndexes: number[] = [];
+  for (let rank = 0; rank < rankedVerseIndexes.length && verseIndexes.length < verseCount; rank++) {
+    const verseIndex = rankedVerseIndexes[rank];
+    if (verseIndex !== undefined && sharedSet.has(verseIndex)) verseIndexes.push(verseIndex);
+  }
+  return verseIndexes;
 }

@@ -1,7 +1,9 @@
+import type { AnalyzedQuery } from './analyzed-query';
+import { isFunctionWord } from './function-words';
 import { createExactTerm, createLemmaTerm, createPrefixTerm, createWordingTerm, type IndexTerm } from './index-term';
 import { findEntry, getEntry, isAsvForm, type Lexicon, type LexiconEntry } from './lexicon';
 import { splitTokens, type Word } from './normalizer';
-import { listIncludedWords, type QueryTerm, type WordTerm } from './query-parser';
+import { listIncludedWords, type WordTerm } from './query-parser';
 
 /** A verse satisfies a clause when it has any of the clause's terms. */
 export interface Clause {
@@ -24,11 +26,14 @@ export interface MatchPlan {
 const MAX_PHRASE_VARIANT_COUNT = 8;
 const MAX_TYPED_ORDER_WORD_COUNT = 12;
 
+/** A shorter query is unlikely to quote another translation. */
+const MIN_QUOTATION_WORD_COUNT = 4;
+
 /** FTS5 merges the postings of every completion of a prefix in a phrase, which is slow for a shorter prefix. */
 const MIN_TYPED_ORDER_PREFIX_LENGTH = 4;
 
-/** Compiles parsed query terms into index lookups. */
-export function buildMatchPlan(terms: readonly QueryTerm[], lexicon: Lexicon): MatchPlan {
+/** Compiles a query into index lookups. */
+export function buildMatchPlan({ terms, lexicon }: AnalyzedQuery): MatchPlan {
   const words = listIncludedWords(terms);
 
   const requiredClauses: Clause[] = [];
@@ -53,6 +58,11 @@ export function buildMatchPlan(terms: readonly QueryTerm[], lexicon: Lexicon): M
     typedOrderTerms: isWordSequence ? listTypedOrderTerms(words.slice(0, MAX_TYPED_ORDER_WORD_COUNT), lexicon) : [],
     typedFormTerms: isWordSequence ? listTypedFormTerms(words, lexicon) : [],
   };
+}
+
+export function listPlanTerms(plan: MatchPlan): IndexTerm[] {
+  const clauses = [...plan.requiredClauses, ...plan.excludedClauses];
+  return [...clauses.flatMap(listClauseTerms), ...plan.typedOrderTerms, ...plan.typedFormTerms];
 }
 
 export function listClauseTerms(clause: Clause): IndexTerm[] {
@@ -129,10 +139,11 @@ function listTypedOrderTerms(words: readonly Word[], lexicon: Lexicon): IndexTer
   const lastWord = words.at(-1);
   if (!lastWord || words.length < 2) return [];
   if (isAsvForm(lexicon, lastWord.form)) {
-    // `lemmas_fts` holds the parts of a compound in their places.
+    // `lemmas_fts` holds the parts of a compound at their positions.
     const tokens = words.flatMap((word) => listHyphenationVariants({ ...word, isPossessive: false }, lexicon)[0] ?? []);
     const lemmas = tokens.map((token) => getEntry(lexicon, token).lemma);
-    return [createLemmaTerm(lemmas), createWordingTerm(lemmas)];
+    const mayBeQuotation = lemmas.length >= MIN_QUOTATION_WORD_COUNT && !lemmas.every(isFunctionWord);
+    return mayBeQuotation ? [createLemmaTerm(lemmas), createWordingTerm(lemmas)] : [createLemmaTerm(lemmas)];
   }
   if (lastWord.form.length >= MIN_TYPED_ORDER_PREFIX_LENGTH)
     return [createPrefixTerm(words.flatMap(({ parts }) => parts))];

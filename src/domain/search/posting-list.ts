@@ -6,7 +6,7 @@ import type { IndexTerm } from './index-term';
 export interface PostingList {
   verseSet: TypedFastBitSet;
   /** Ordered by index rank, then canonically. It can also hold verses that are not in `verseSet`. */
-  rankedVerseIndexes: ArrayLike<number>;
+  rankedVerseIndexes: Uint16Array;
 }
 
 /** Posting lists by `IndexTerm.expression`. */
@@ -20,7 +20,18 @@ export function getPostingList({ expression }: IndexTerm, postingLists: PostingL
 
 /** Returns the verses that have any of `terms`. */
 export function uniteTerms(terms: readonly IndexTerm[], postingLists: PostingLists): TypedFastBitSet {
-  const verseSet = new TypedFastBitSet();
-  for (const term of terms) verseSet.union(getPostingList(term, postingLists).verseSet);
-  return verseSet;
+  return uniteSets(terms.map((term) => getPostingList(term, postingLists).verseSet));
+}
+
+export function uniteSets([firstSet, ...otherSets]: readonly TypedFastBitSet[]): TypedFastBitSet {
+  const union = firstSet?.clone() ?? new TypedFastBitSet();
+  for (const verseSet of otherSets) union.union(verseSet);
+  return union;
+}
+
+/** Returns an empty set when there is no `firstSet`. */
+export function intersectSets([firstSet, ...otherSets]: readonly TypedFastBitSet[]): TypedFastBitSet {
+  const intersection = firstSet?.clone() ?? new TypedFastBitSet();
+  for (const verseSet of otherSets) intersection.intersection(verseSet);
+  return intersection;
 }

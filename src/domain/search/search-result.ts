@@ -7,6 +7,8 @@ export const MAX_RANKED_MATCH_COUNT = 500;
 /** Verses are suggested when a search has fewer matches than this. */
 export const SUGGESTION_MATCH_THRESHOLD = 10;
 
+export const MAX_SUGGESTION_COUNT = 10;
+
 export interface SearchMatches {
   request: SearchRequest;
   /** The number of matches that pass the filter. It can exceed the length of `verseIds`. */

@@ -11,7 +11,7 @@ export const MIN_CORRECTED_WORD_LENGTH = 3;
 /** The largest difference in length between a misspelling and its correction. */
 export const MAX_LENGTH_DIFFERENCE = 2;
 
-/** Swapped neighbors and letters that sound alike are the most common mistakes, so they cost less than one edit. */
+/** Swapped, doubled and similar-sounding letters are the most common mistakes, so they cost less than one edit. */
 const COMMON_MISTAKE_COST = 0.6;
 
 const COMPLETION_COST = 0.9;
@@ -34,7 +34,7 @@ export function selectCorrection(
   let bestScore = Infinity;
   for (const candidate of candidates) {
     const isCompletion = isPrefix && candidate.form.startsWith(form);
-    const cost = Math.min(getMistakeCost(form, candidate.form), isCompletion ? COMPLETION_COST : Infinity);
+    const cost = Math.min(getMistakeCost(form, candidate.form, maxCost), isCompletion ? COMPLETION_COST : Infinity);
     const score = cost - FREQUENCY_WEIGHT * Math.log10(1 + candidate.occurrenceCount);
     if (cost > maxCost || score >= bestScore) continue;
     bestForm = candidate.form;
@@ -43,10 +43,12 @@ export function selectCorrection(
   return bestForm;
 }
 
-function getMistakeCost(typedForm: string, correctForm: string): number {
+function getMistakeCost(typedForm: string, correctForm: string, maxCost: number): number {
   const editDistance = getEditDistance(typedForm, correctForm);
-  if (editDistance > MAX_EDIT_COST + 1) return editDistance;
-  if (isTransposition(typedForm, correctForm)) return COMMON_MISTAKE_COST;
+  if (editDistance === 2 && isTransposition(typedForm, correctForm)) return COMMON_MISTAKE_COST;
+  // Most candidates end here, before the slower comparisons.
+  if (editDistance * COMMON_MISTAKE_COST > maxCost) return editDistance;
+  if (removeDoubledLetters(typedForm) === removeDoubledLetters(correctForm)) return COMMON_MISTAKE_COST;
   const soundsAlike = buildSoundKey(typedForm) === buildSoundKey(correctForm);
   return soundsAlike ? editDistance * COMMON_MISTAKE_COST : editDistance;
 }
@@ -57,12 +59,17 @@ function isTransposition(left: string, right: string): boolean {
   return left.slice(0, index) + left.charAt(index + 1) + left.charAt(index) + left.slice(index + 2) === right;
 }
 
-/** Gives "Pharoah" and "Pharaoh" one key: it merges vowels, doubled letters and letters with the same sound. */
+/** Gives "Pharoah" and "Pharaoh" one key: it drops "h", and merges vowels, doubled letters and similar consonants. */
 function buildSoundKey(form: string): string {
-  return form
-    .replaceAll('ph', 'f')
+  const sounds = form
+    .replaceAll('f', 'p')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/ch|[cq]/g, 'k')
-    .replace(/[aeiouy]+h?/g, 'a')
-    .replace(/(.)\1+/g, '$1');
+    .replace(/\Bh/g, '')
+    .replace(/[aeiouy]+/g, 'a');
+  return removeDoubledLetters(sounds);
+}
+
+function removeDoubledLetters(text: string): string {
+  return text.replace(/(.)\1+/g, '$1');
 }

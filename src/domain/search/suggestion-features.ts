@@ -1,5 +1,6 @@
 import { uniq, uniqBy, windowed } from 'es-toolkit/array';
 
+import { listIncludedEntries, type AnalyzedQuery } from './analyzed-query';
 import { getWordingLemma, isFunctionWord } from './function-words';
 import { quotePhrase } from './index-term';
 import type { LexiconEntry } from './lexicon';
@@ -21,7 +22,11 @@ const MAX_NEARBY_DISTANCE = 3;
 
 const MIN_HIGHLIGHT_SIMILARITY = 0.6;
 
-export function listFeatures(words: readonly LexiconEntry[]): Feature[] {
+/** Later words add lookups, and this many already identify a verse. */
+const MAX_WORD_COUNT = 20;
+
+export function listFeatures(query: AnalyzedQuery): Feature[] {
+  const words = listIncludedEntries(query).slice(0, MAX_WORD_COUNT);
   const lemmas = words.map(({ lemma }) => getWordingLemma(lemma));
   const contentWords = words.filter(({ lemma }) => !isFunctionWord(lemma));
   const functionLemmas = lemmas.filter((lemma) => isFunctionWord(lemma) && !UBIQUITOUS_LEMMAS.has(lemma));
@@ -40,7 +45,8 @@ export function listExpressions(features: readonly Feature[]): string[] {
 }
 
 /** Returns the lemmas to highlight in a suggested verse: the typed words and their closest related words. */
-export function listHighlightedLemmas(words: readonly LexiconEntry[]): string[] {
+export function listHighlightedLemmas(query: AnalyzedQuery): string[] {
+  const words = listIncludedEntries(query);
   const contentWords = words.filter(({ lemma }) => !isFunctionWord(lemma));
   if (contentWords.length === 0) return words.map(({ lemma }) => lemma);
 

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { TypedFastBitSet } from 'typedfastbitset';
 
@@ -27,7 +28,6 @@ interface Credit {
   score: number;
 }
 
-export const MAX_SUGGESTION_COUNT = 10;
 const MAX_CANDIDATE_COUNT = 300;
 
 const FEATURE_WEIGHTS: Record<Feature['kind'], number> = {
@@ -43,11 +43,12 @@ const NEIGHBOR_WEIGHT = 0.35;
 const RELATED_WORD_WEIGHT = 0.9;
 const MAX_INVERSE_FREQUENCY = 8;
 
-/** A verse is not suggested below this share of the score of the query's words. This rejects nonsense. */
-const MIN_COVERAGE = 0.35;
+/** Nothing is suggested unless some verse has this share of the score of the query's words. This rejects nonsense. */
+const MIN_BEST_COVERAGE = 0.38;
+const MIN_CANDIDATE_COVERAGE = 0.25;
 
 /** A verse is not suggested below this share of the best verse's score. */
-const MIN_RELATIVE_SCORE = 0.5;
+const MIN_RELATIVE_SCORE = 0.45;
 
 const MAX_POPULARITY_BOOST = 0.55;
 const LENGTH_PENALTY_EXPONENT = 0.14;
@@ -58,24 +59,20 @@ export function findCandidates(
   matches: FeatureMatches,
   allowedSet: TypedFastBitSet,
 ): Candidate[] {
-  const scores = new Float32Array(matches.verseCount);
-  const matchedSet = new TypedFastBitSet();
-  for (const feature of features) {
-    const creditedSet = new TypedFastBitSet();
-    for (const credit of listCredits(feature, matches)) addCredit(scores, credit, creditedSet);
-    // A neighbor's word raises a verse's score, but does not make the verse a candidate.
-    matchedSet.union(creditedSet);
-    if (feature.kind === 'word') addCredit(scores, createNeighborCredit(feature, matches), creditedSet);
-  }
+  const [wordFeatures, orderFeatures] = partition(features, ({ kind }) => kind === 'word' || kind === 'functionWord');
+  const { scores, matchedSet } = scoreWords(wordFeatures, matches);
 
-  const wordFeatures = features.filter(({ kind }) => kind === 'word' || kind === 'functionWord');
-  const minScore = MIN_COVERAGE * sumBy(wordFeatures, (feature) => getFeatureScore(feature, matches));
-  const candidates: Candidate[] = [];
-  matchedSet.intersection(allowedSet).forEach((verseIndex) => {
-    const score = scores[verseIndex] ?? 0;
-    if (score >= minScore) candidates.push({ verseIndex, score });
-  });
-  return candidates.sort(compareCandidates).slice(0, MAX_CANDIDATE_COUNT);
+  const totalScore = sumBy(wordFeatures, (feature) => getFeatureScore(feature, matches));
+  const getCoverage = (verseIndex: number): number => (scores[verseIndex] ?? 0) / totalScore;
+  const allowedVerseIndexes = matchedSet.intersection(allowedSet).array();
+  const verseIndexes = allowedVerseIndexes.filter((verseIndex) => getCoverage(verseIndex) >= MIN_CANDIDATE_COVERAGE);
+  if (verseIndexes.every((verseIndex) => getCoverage(verseIndex) < MIN_BEST_COVERAGE)) return [];
+
+  for (const feature of orderFeatures) addCredit(scores, createTypedCredit(feature, matches), new TypedFastBitSet());
+  return verseIndexes
+    .map((verseIndex) => ({ verseIndex, score: scores[verseIndex] ?? 0 }))
+    .sort(compareCandidates)
+    .slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Returns the verse indexes to suggest, best first. Well-known verses and short verses move up. */
@@ -85,10 +82,25 @@ export function rankCandidates(candidates: readonly (Candidate & VerseStatistics
       const popularityFactor = 1 + (MAX_POPULARITY_BOOST * popularity) / 100;
       return { verseIndex, score: (score * popularityFactor) / wordCount ** LENGTH_PENALTY_EXPONENT };
     })
-    .sort(compareCandidates)
-    .slice(0, MAX_SUGGESTION_COUNT);
+    .sort(compareCandidates);
   const minScore = MIN_RELATIVE_SCORE * (rankedCandidates[0]?.score ?? 0);
   return rankedCandidates.filter(({ score }) => score >= minScore).map(({ verseIndex }) => verseIndex);
+}
+
+/** `scores` is by verse index. `matchedSet` leaves out the verses that have a word only in a neighbor. */
+function scoreWords(
+  wordFeatures: readonly Feature[],
+  matches: FeatureMatches,
+): { scores: Float32Array; matchedSet: TypedFastBitSet } {
+  const scores = new Float32Array(matches.verseCount);
+  const matchedSet = new TypedFastBitSet();
+  for (const feature of wordFeatures) {
+    const creditedSet = new TypedFastBitSet();
+    for (const credit of listCredits(feature, matches)) addCredit(scores, credit, creditedSet);
+    matchedSet.union(creditedSet);
+    if (feature.kind === 'word') addCredit(scores, createNeighborCredit(feature, matches), creditedSet);
+  }
+  return { scores, matchedSet };
 }
 
 /** Returns the credits for the typed wording and for each related word, highest first. */
@@ -100,8 +112,11 @@ function listCredits(feature: Feature, matches: FeatureMatches): Credit[] {
     const score = (RELATED_WORD_WEIGHT * similarity * (typedScore + relatedScore)) / 2;
     return { verseIndexes: getVerseIndexes(expression, matches), score };
   });
-  const typedCredit = { verseIndexes: getVerseIndexes(feature.expression, matches), score: typedScore };
-  return [typedCredit, ...relatedCredits.sort((left, right) => right.score - left.score)];
+  return [createTypedCredit(feature, matches), ...relatedCredits.sort((left, right) => right.score - left.score)];
+}
+
+function createTypedCredit(feature: Feature, matches: FeatureMatches): Credit {
+  return { verseIndexes: getVerseIndexes(feature.expression, matches), score: getFeatureScore(feature, matches) };
 }
 
 function createNeighborCredit(feature: Feature, matches: FeatureMatches): Credit {

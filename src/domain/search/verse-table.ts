@@ -1,23 +1,28 @@
 import { TypedFastBitSet } from 'typedfastbitset';
 
 import { BOOKS } from '../books';
-import { decodeVerseId } from '../verse-id';
+import { encodeVerseId } from '../verse-id';
 import { listFilteredBookIds, type SearchFilter } from './search-request';
 
 /** A verse's index is its position in canonical order, from 0. Unlike ids, indexes are dense enough for a bit set. */
 export interface VerseTable {
   verseIds: Uint32Array;
+  /** Every verse index, with short and well-known verses first. It ranks the terms that thousands of verses have. */
+  defaultRanking: Uint16Array;
   /** The index of the first verse of each book, at `bookId - 1`, followed by the number of verses. */
   bookOffsets: readonly number[];
 }
 
+const BITS_PER_WORD = 32;
+
 /** `verseIds` lists every verse in canonical order. */
-export function createVerseTable(verseIds: readonly number[]): VerseTable {
+export function createVerseTable(verseIds: Uint32Array, defaultRanking: Uint16Array): VerseTable {
   const bookOffsets: number[] = [];
-  verseIds.forEach((verseId, verseIndex) => {
-    if (decodeVerseId(verseId).bookId > bookOffsets.length) bookOffsets.push(verseIndex);
-  });
-  return { verseIds: new Uint32Array(verseIds), bookOffsets: [...bookOffsets, verseIds.length] };
+  for (const book of BOOKS) {
+    const firstVerseId = encodeVerseId({ bookId: book.id, chapter: 1, verse: 1 });
+    bookOffsets.push(verseIds.indexOf(firstVerseId, bookOffsets.at(-1)));
+  }
+  return { verseIds, defaultRanking, bookOffsets: [...bookOffsets, verseIds.length] };
 }
 
 export function getVerseId({ verseIds }: VerseTable, verseIndex: number): number {
@@ -27,9 +32,15 @@ export function getVerseId({ verseIds }: VerseTable, verseIndex: number): number
   return verseId;
 }
 
+/** Returns an empty set that can hold every verse without growing. */
+export function createVerseSet({ verseIds }: VerseTable): TypedFastBitSet {
+  return TypedFastBitSet.fromWords(new Uint32Array(Math.ceil(verseIds.length / BITS_PER_WORD)));
+}
+
 /** Returns the indexes of the verses that pass `filter`. */
-export function createFilterSet({ bookOffsets }: VerseTable, filter: SearchFilter): TypedFastBitSet {
-  const verseSet = new TypedFastBitSet();
+export function createFilterSet(verseTable: VerseTable, filter: SearchFilter): TypedFastBitSet {
+  const { bookOffsets } = verseTable;
+  const verseSet = createVerseSet(verseTable);
   for (const bookId of listFilteredBookIds(filter)) {
     verseSet.addRange(bookOffsets[bookId - 1] ?? 0, bookOffsets[bookId] ?? 0);
   }
@@ -41,13 +52,17 @@ export function countVersesByBook({ bookOffsets }: VerseTable, verseSet: TypedFa
   return BOOKS.map((book) => countRange(verseSet, bookOffsets[book.id - 1] ?? 0, bookOffsets[book.id] ?? 0));
 }
 
-const BITS_PER_WORD = 32;
-
-/** Counts the members from `start` up to the exclusive `end`, and reads only the words that hold them. */
+/** Counts the members from `start` up to the exclusive `end`: those of the words in between, corrected at both ends. */
 function countRange(verseSet: TypedFastBitSet, start: number, end: number): number {
-  const skippedWordCount = Math.floor(start / BITS_PER_WORD);
-  const skippedBitCount = skippedWordCount * BITS_PER_WORD;
-  const rangeMask = new TypedFastBitSet();
-  rangeMask.addRange(start - skippedBitCount, end - skippedBitCount);
-  return rangeMask.intersection_size(TypedFastBitSet.fromWords(verseSet.words.subarray(skippedWordCount)));
+  const words = verseSet.words.subarray(Math.floor(start / BITS_PER_WORD), Math.floor(end / BITS_PER_WORD));
+  return TypedFastBitSet.fromWords(words).size() - countLowerBits(verseSet, start) + countLowerBits(verseSet, end);
+}
+
+/** Counts the members below `position` in the word that holds it. */
+function countLowerBits(verseSet: TypedFastBitSet, position: number): number {
+  let count = 0;
+  for (let verseIndex = position - (position % BITS_PER_WORD); verseIndex < position; verseIndex++) {
+    if (verseSet.has(verseIndex)) count++;
+  }
+  return count;
 }
