@@ -19,6 +19,7 @@
       }
       * {
         scrollbar-width: none;
+        text-underline-position: from-font;
       }
       /* A phone keeps the layout of a covered screen. With display: none, its lists would lose their position. */
       [aria-hidden='true'][style*='display: none'] {
@@ -26,6 +27,10 @@
         visibility: hidden;
       }
     </style>
+    <script>
+      // sqlite-wasm warns that its OPFS storage is unavailable. The preview uses localStorage.
+      sqlite3ApiConfig = { warn: (message, ...details) => /OPFS/.test(message) || console.warn(message, ...details) };
+    </script>
     <script src="/generated/sqlite3.js" defer></script>
   </head>
   <body>
