@@ -62,3 +62,18 @@ it('credits every source on About', async () => {
 
   expect(sourceNames.filter((name) => screen.queryByText(name) === null)).toEqual([]);
 });
+
+it.each([
+  ['Literata', /^SIL OPEN FONT LICENSE Version 1\.1/],
+  ['Inter', /^SIL OPEN FONT LICENSE Version 1\.1/],
+  ['Lucide', /^Permission to use, copy, modify, and\/or distribute this software/],
+  ['SCOWL word lists', /^Permission to use, copy, modify, distribute and sell these word lists/],
+  ['Cross references', /creativecommons\.org\/licenses\/by-sa\/3\.0/],
+])('shows the license of %s', async (sourceName, expectedText) => {
+  await renderApp({ initialUrl: '/about' });
+  await pressButton('Licenses');
+
+  await pressButton(sourceName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

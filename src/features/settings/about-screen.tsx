@@ -1,10 +1,13 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CREDIT_SECTIONS, type Credit } from './credits';
 import { AppText } from '../../ui/app-text';
 import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
@@ -16,8 +19,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="About and sources" />
-      {/* The content has no control, so a hardware keyboard needs the scroll view itself to take focus. */}
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         <ScreenTitle title="Scripture Study" overline={version && `Version ${version}`} />
         <AppText variant="secondary">
           Search, read and reflect, with no connection and no account. What you write and save stays on this phone
@@ -33,6 +35,11 @@ export function AboutScreen(): ReactElement {
             </ListGroup>
           </Fragment>
         ))}
+        <View style={styles.licenses}>
+          <ListGroup>
+            <ListRow icon={Scale} title="Licenses" onPress={() => router.navigate('/licenses')} />
+          </ListGroup>
+        </View>
       </ScreenScrollView>
     </Screen>
   );
@@ -50,4 +57,5 @@ function CreditRow({ name, description, terms }: Credit): ReactElement {
 
 const styles = StyleSheet.create({
   credit: { gap: 4, paddingHorizontal: 16, paddingVertical: 14 },
+  licenses: { marginTop: 24 },
 });

@@ -43,7 +43,7 @@ export const CREDIT_SECTIONS: readonly { title: string; credits: readonly Credit
       {
         name: 'SCOWL word lists',
         description: 'Spelling in search. © 2000–2016 Kevin Atkinson.',
-        terms: 'Free to use and distribute with this notice',
+        terms: 'Free to use and distribute with its notice',
       },
       {
         name: 'Themes, daily verses and the plan',

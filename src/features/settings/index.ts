@@ -1,2 +1,3 @@
 export { AboutScreen } from './about-screen';
+export { LicensesScreen } from './licenses-screen';
 export { SettingsScreen } from './settings-screen';
