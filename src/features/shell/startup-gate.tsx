@@ -34,19 +34,17 @@ export function StartupGate({
   systemUi,
   children,
 }: PropsWithChildren<StartupProps>): ReactElement {
+  // Fast Refresh reruns effects and keeps state, so the promise is state and the database opens once.
+  // Unmounting leaves the connection open, because an editor saves its text as it unmounts.
+  const [startup, setStartup] = useState(() => settleStartup(startApp(createServices)));
   const [state, setState] = useState<StartupState>({ status: 'pending' });
   useEffect(() => {
-    void settleStartup(startApp(createServices)).then(setState);
-  }, [createServices]);
+    void startup.then(setState);
+  }, [startup]);
 
-  // Android unmounts the root when it destroys the activity, and can mount it again in the same runtime.
-  useEffect(() => {
-    if (state.status === 'ready') return () => void state.services.database.closeConnection();
-  }, [state]);
-
-  async function trackRestart(startup: Promise<Services>): Promise<void> {
+  function trackRestart(restart: Promise<Services>): void {
     setState({ status: 'pending' });
-    setState(await settleStartup(startup));
+    setStartup(settleStartup(restart));
   }
 
   return (
