@@ -4,18 +4,10 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { ProgressListener } from './progress';
 import { readUserRecords } from './read-user-records';
 import { writeUserRecords } from './write-user-records';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  backupSettingsSchema,
-  type Backup,
-  type DraftRecord,
-} from '../../domain/backup/backup';
+import { BACKUP_FORMAT, BACKUP_VERSION, backupSettingsSchema, type Backup } from '../../domain/backup/backup';
 import { getRecordChanges } from '../../domain/backup/record-changes';
 import { countRecords, type RecordCount } from '../../domain/backup/record-counts';
-import { mergeTexts } from '../../domain/notes/merge-texts';
-import type { KeyValueStore } from '../../services/key-value-store';
-import { listDraftKeys, readDraft, writeDraft } from '../drafts/draft-store';
+import { listDraftRecords, restoreDrafts } from '../drafts/draft-store';
 import { getReadingPosition, saveReadingPosition } from '../reading-position/reading-position-store';
 import { readSettings, writeSettings } from '../settings/settings-store';
 import type { UserStorage } from '../user-data/user-storage';
@@ -57,7 +49,9 @@ export async function restoreBackup(
   });
 
   try {
-    const drafts = restoreDrafts(keyValueStore, backup.drafts);
+    const localDrafts = listDraftRecords(keyValueStore);
+    restoreDrafts(keyValueStore, backup.drafts);
+    const drafts = differenceWith(listDraftRecords(keyValueStore), localDrafts, isEqual);
     if (backup.readingPosition !== null && getReadingPosition(keyValueStore) === null) {
       saveReadingPosition(keyValueStore, backup.readingPosition);
     }
@@ -66,22 +60,4 @@ export async function restoreBackup(
   } catch (keyValueError) {
     return { changeCounts: countRecords({ ...changedRecords, drafts: [] }), keyValueError };
   }
-}
-
-/** Returns the drafts that were added or changed. */
-function restoreDrafts(store: KeyValueStore, drafts: readonly DraftRecord[]): DraftRecord[] {
-  const localDrafts = listDraftRecords(store);
-  for (const { key, ...incomingDraft } of drafts) {
-    // A draft has no timestamp, so the local one counts as the newer.
-    const newerDraft = readDraft(store, key) ?? incomingDraft;
-    writeDraft(store, key, { ...newerDraft, text: mergeTexts(incomingDraft.text, newerDraft.text) });
-  }
-  return differenceWith(listDraftRecords(store), localDrafts, isEqual);
-}
-
-function listDraftRecords(store: KeyValueStore): DraftRecord[] {
-  return listDraftKeys(store).flatMap((key) => {
-    const draft = readDraft(store, key);
-    return draft ? [{ key, ...draft }] : [];
-  });
 }

@@ -1,38 +1,16 @@
 import { z } from 'zod';
 
-import type { Draft } from '../../domain/notes/draft';
+import type { Draft, DraftRecord } from '../../domain/notes/draft';
 import { mergeTexts } from '../../domain/notes/merge-texts';
 import { isBlank } from '../../domain/notes/note';
-import { verseIdParameterSchema } from '../../domain/verse-id-schema';
 import type { KeyValueStore } from '../../services/key-value-store';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../stored-value';
 
 // Drafts use the key-value store because its writes are synchronous: a keystroke is stored before its handler returns.
 
-/** What a draft of the Notes list belongs to. */
-export type DraftTarget = { kind: 'note'; verseId: number } | { kind: 'journalEntry'; date: string };
-
 const STORAGE_KEY_PREFIX = 'draft.';
 
 const draftSchema = z.object({ text: z.string(), baseText: z.string() }).nullable().catch(null);
-
-export function buildNoteDraftKey(verseId: number): string {
-  return `note.${verseId}`;
-}
-
-export function buildJournalEntryDraftKey(date: string): string {
-  return `journal-entry.${date}`;
-}
-
-/** Returns null for the key of any other draft, such as a lesson comment. */
-export function parseDraftKey(draftKey: string): DraftTarget | null {
-  const [namespace, id] = draftKey.split('.');
-  const { data: verseId } = verseIdParameterSchema.safeParse(id);
-  if (namespace === 'note' && verseId !== undefined) return { kind: 'note', verseId };
-  const { data: date } = z.iso.date().safeParse(id);
-  if (namespace === 'journal-entry' && date !== undefined) return { kind: 'journalEntry', date };
-  return null;
-}
 
 export function getStoredDraft(draftKey: string): StoredValue<Draft | null> {
   return { key: STORAGE_KEY_PREFIX + draftKey, schema: draftSchema };
@@ -64,4 +42,30 @@ export function listDraftKeys(store: KeyValueStore): string[] {
     .filter((key) => key.startsWith(STORAGE_KEY_PREFIX))
     .map((key) => key.slice(STORAGE_KEY_PREFIX.length))
     .sort();
+}
+
+/** Returns the drafts that exist under `draftKeys`. */
+export function listDraftRecords(
+  store: KeyValueStore,
+  draftKeys: readonly string[] = listDraftKeys(store),
+): DraftRecord[] {
+  return draftKeys.flatMap((key) => {
+    const draft = readDraft(store, key);
+    return draft ? [{ key, ...draft }] : [];
+  });
+}
+
+/** Returns the deleted drafts, for `restoreDrafts`. */
+export function deleteDrafts(store: KeyValueStore, draftKeys: readonly string[]): DraftRecord[] {
+  const drafts = listDraftRecords(store, draftKeys);
+  for (const { key } of drafts) deleteDraft(store, key);
+  return drafts;
+}
+
+/** Writes `drafts` from an earlier time. Each one is merged with any draft that its key has now. */
+export function restoreDrafts(store: KeyValueStore, drafts: readonly DraftRecord[]): void {
+  for (const { key, ...olderDraft } of drafts) {
+    const newerDraft = readDraft(store, key) ?? olderDraft;
+    writeDraft(store, key, { ...newerDraft, text: mergeTexts(olderDraft.text, newerDraft.text) });
+  }
 }

@@ -17,6 +17,8 @@ export interface DraftState {
   hasWriteFailed: boolean;
   setText: (text: string) => void;
   discardDraft: () => void;
+  /** Replaces the text in memory with the stored draft, which another editor for `draftKey` can change. */
+  reloadDraft: () => void;
   /** Passes `text` to `saveText`, then reduces the draft to the edits made since. Rejects when `saveText` does. */
   commitText: (text: string, saveText: (text: string) => Promise<void>) => Promise<void>;
 }
@@ -74,6 +76,10 @@ export function useDraft(draftKey: string, savedText: string): DraftState {
     deleteDraft(keyValueStore, draftKey);
   }
 
+  function reloadDraft(): void {
+    if (!hasWriteFailed) setLocalDraft(null);
+  }
+
   async function commitText(newText: string, saveText: (text: string) => Promise<void>): Promise<void> {
     latestTextRef.current = newText;
     setLocalDraft((current) => (current?.baseText === savedText ? current : { text, baseText: savedText }));
@@ -89,6 +95,7 @@ export function useDraft(draftKey: string, savedText: string): DraftState {
     hasWriteFailed,
     setText,
     discardDraft,
+    reloadDraft,
     commitText,
   };
 }

@@ -4,9 +4,7 @@ import {
   changeLesson,
   countLessons,
   createLesson,
-  deleteLesson,
   listLessonSummaries,
-  restoreLesson,
   type LessonSummary,
   type NewLesson,
 } from './lesson-store';
@@ -15,7 +13,7 @@ import type { Lesson } from '../../domain/lessons/lesson';
 import type { SqlExecutor } from '../../services/database';
 import { useServices } from '../../services/services-context';
 
-const LESSON_TABLES = ['lessons', 'lesson_passages'] as const;
+export const LESSON_TABLES = ['lessons', 'lesson_passages'] as const;
 
 export function useLessonSummaries(): UseQueryResult<LessonSummary[]> {
   const { database } = useServices();
@@ -71,21 +69,5 @@ export function useLessonChange<Value, Result>(
       ),
     onSuccess: () => haptics.playLightImpact(),
     meta: { writtenTables: LESSON_TABLES, failureSummary },
-  });
-}
-
-export function useDeleteLesson(): UseMutationResult<void, Error, string> {
-  const { database } = useServices();
-  return useMutation({
-    mutationFn: (lessonId) => deleteLesson(database, lessonId),
-    meta: { writtenTables: LESSON_TABLES, failureSummary: 'Couldn’t delete the lesson.' },
-  });
-}
-
-export function useRestoreLesson(): UseMutationResult<void, Error, Lesson> {
-  const { database } = useServices();
-  return useMutation({
-    mutationFn: (lesson) => restoreLesson(database, lesson),
-    meta: { writtenTables: LESSON_TABLES, failureSummary: 'Couldn’t bring the lesson back.' },
   });
 }

@@ -81,7 +81,7 @@ export async function restorePassage(
   await movePassage(transaction, lessonId, position);
 }
 
-export type PassageComment = Pick<LessonPassage, 'id' | 'comment'>;
+type PassageComment = Pick<LessonPassage, 'id' | 'comment'>;
 
 export async function updatePassageComment(
   executor: SqlExecutor,

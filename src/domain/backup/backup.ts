@@ -37,4 +37,3 @@ export const backupSchema = z.object({
 });
 
 export type Backup = z.infer<typeof backupSchema>;
-export type DraftRecord = z.infer<typeof draftRecordSchema>;

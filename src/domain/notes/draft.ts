@@ -6,6 +6,10 @@ export interface Draft {
   baseText: string;
 }
 
+export interface DraftRecord extends Draft {
+  key: string;
+}
+
 /** True when `draft` holds edits, and the saved text changed to something else after they were made. */
 export function hasDraftConflict(draft: Draft | null, savedText: string): boolean {
   return draft !== null && draft.text !== draft.baseText && savedText !== draft.baseText && savedText !== draft.text;

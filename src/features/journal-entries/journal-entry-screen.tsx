@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { SaveStatus } from './save-status';
-import { buildJournalEntryDraftKey } from '../../data/drafts/draft-store';
 import {
   useJournalDay,
   useRestoreJournalEntry,
   useSaveJournalEntry,
 } from '../../data/journal-entries/journal-entry-queries';
 import type { JournalDay } from '../../data/journal-entries/journal-entry-store';
+import { buildJournalEntryDraftKey } from '../../domain/notes/draft-key';
 import { formatEntryDate } from '../../domain/notes/entry-date';
 import { MAX_JOURNAL_ENTRY_LENGTH } from '../../domain/notes/note';
 import { formatVerseReference } from '../../domain/reference-format';

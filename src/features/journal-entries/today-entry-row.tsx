@@ -3,10 +3,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { buildJournalEntryDraftKey, getStoredDraft } from '../../data/drafts/draft-store';
+import { getStoredDraft } from '../../data/drafts/draft-store';
 import { useJournalDay } from '../../data/journal-entries/journal-entry-queries';
 import { useStoredValue } from '../../data/stored-value';
 import { resolveDraftText } from '../../domain/notes/draft';
+import { buildJournalEntryDraftKey } from '../../domain/notes/draft-key';
 import { buildExcerpt } from '../../domain/notes/excerpt';
 import { buildJournalEntryPath } from '../../domain/routes';
 import { useCurrentDate } from '../../services/use-current-date';
@@ -21,7 +22,7 @@ export function TodayEntryRow(): ReactElement {
   const draft = useStoredValue(getStoredDraft(buildJournalEntryDraftKey(currentDate)));
   const text = resolveDraftText(draft, journalDay?.entry?.text ?? '');
   return (
-    <TouchableCard onPress={() => router.push(buildJournalEntryPath(currentDate))} style={styles.row}>
+    <TouchableCard onPress={() => router.navigate(buildJournalEntryPath(currentDate))} style={styles.row}>
       <Icon icon={PenLine} color={text === '' ? 'textMuted' : 'accent'} />
       <View style={styles.labels}>
         {text === '' ? (

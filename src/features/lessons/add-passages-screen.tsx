@@ -11,6 +11,7 @@ import { appendPassages } from '../../data/lessons/passage-store';
 import { useReferenceListPreview } from '../../data/lessons/reference-list-queries';
 import { formatCount, formatNumber } from '../../domain/count-format';
 import { MAX_REFERENCE_LIST_LENGTH, parseReferenceList } from '../../domain/lessons/reference-list';
+import { buildReferenceListDraftKey } from '../../domain/notes/draft-key';
 import { formatRangeReference } from '../../domain/reference-format';
 import { AppText } from '../../ui/app-text';
 import { AppTextInput } from '../../ui/app-text-input';
@@ -40,7 +41,7 @@ function AddPassagesForm({ lessonId }: { lessonId: string }): ReactElement {
   const styles = useStyles();
   const showToast = useShowToast();
   const addition = useLessonChange(appendPassages);
-  const { text, setText } = useDraft(`lesson-references.${lessonId}`, '');
+  const { text, setText } = useDraft(buildReferenceListDraftKey(lessonId), '');
   const isTooLong = text.length > MAX_REFERENCE_LIST_LENGTH;
   const [previewText, previewDebounce] = useDebounce(isTooLong ? '' : text, PREVIEW_DEBOUNCE_MS);
   const { data: listPreview } = useReferenceListPreview(previewText);

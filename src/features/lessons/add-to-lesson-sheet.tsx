@@ -30,7 +30,7 @@ export function AddToLessonSheet({ ranges, onClose }: AddToLessonSheetProps): Re
 
   function closeWithMessage(lessonId: string, message: string): void {
     onClose();
-    showToast({ message, action: { label: 'Open', onPress: () => router.push(buildLessonPath(lessonId)) } });
+    showToast({ message, action: { label: 'Open', onPress: () => router.navigate(buildLessonPath(lessonId)) } });
   }
 
   function addToNewLesson(title: string): void {

@@ -5,6 +5,7 @@ import { LessonFallback } from './lesson-fallback';
 import { lessonParametersSchema } from './lesson-routes';
 import { useLesson, useLessonChange } from '../../data/lessons/lesson-queries';
 import { restorePassageComment, updatePassageComment } from '../../data/lessons/passage-store';
+import { buildCommentDraftKey } from '../../domain/notes/draft-key';
 import { MAX_NOTE_LENGTH } from '../../domain/notes/note';
 import { formatRangeReference } from '../../domain/reference-format';
 import { joinStyledTexts } from '../../domain/text-segments';
@@ -28,7 +29,7 @@ export function CommentEditorScreen(): ReactElement {
       passage={verses.length > 0 ? joinStyledTexts(verses) : null}
       placeholder="A question to ask, or a point to make"
       itemName="comment"
-      draftKey={`lesson-comment.${passageId}`}
+      draftKey={buildCommentDraftKey(lessonId, passage)}
       savedText={passage.comment}
       maxLength={MAX_NOTE_LENGTH}
       onSave={(comment) => saveComment({ lessonId, value: { id: passageId, comment } })}

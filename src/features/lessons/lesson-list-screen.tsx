@@ -29,7 +29,7 @@ export function LessonListScreen(): ReactElement {
 
   function openNewLesson(lessonId: string): void {
     setIsCreating(false);
-    router.push(buildLessonPath(lessonId));
+    router.navigate(buildLessonPath(lessonId));
   }
 
   const newLessonButton = <Button icon={Plus} label="New lesson" onPress={() => setIsCreating(true)} />;
@@ -56,7 +56,7 @@ export function LessonListScreen(): ReactElement {
                   title={title}
                   titleVariant="serifRow"
                   subtitle={`${formatCount(passageCount, 'passage')} · ${formatRelativeDate(updatedAt, currentDate)}`}
-                  onPress={() => router.push(buildLessonPath(id))}
+                  onPress={() => router.navigate(buildLessonPath(id))}
                   style={styles.row}
                 />
               </Card>

@@ -11,7 +11,8 @@ import { LessonFallback } from './lesson-fallback';
 import { buildAddPassagesPath, lessonParametersSchema } from './lesson-routes';
 import { LessonTitleDialog } from './lesson-title-dialog';
 import { PassageList } from './passage-list';
-import { useDeleteLesson, useLesson, useLessonChange, useRestoreLesson } from '../../data/lessons/lesson-queries';
+import { useDeleteLesson, useRestoreLesson } from '../../data/lessons/lesson-deletion-queries';
+import { useLesson, useLessonChange } from '../../data/lessons/lesson-queries';
 import { updateLessonTitle } from '../../data/lessons/lesson-store';
 import type { Lesson } from '../../domain/lessons/lesson';
 import { BottomBar } from '../../ui/bottom-bar';
@@ -23,29 +24,30 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
-import { useShowToast } from '../../ui/toast';
+import { useUndoToast } from '../../ui/use-undo-toast';
 
 export function LessonScreen(): ReactElement {
   const { lessonId } = lessonParametersSchema.parse(useLocalSearchParams());
   const { data: lesson, isPending } = useLesson(lessonId);
   const renaming = useLessonChange(updateLessonTitle);
   const deletion = useDeleteLesson();
-  const { mutate: restoreLesson } = useRestoreLesson();
-  const showToast = useShowToast();
+  const { mutateAsync: restoreLesson } = useRestoreLesson();
+  const showUndoToast = useUndoToast();
   const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'handout' | null>(null);
 
   function closeOverlay(): void {
     setOpenOverlay(null);
   }
 
-  function deleteWithUndo(deletedLesson: Lesson): void {
+  function deleteWithUndo(currentLesson: Lesson): void {
     closeOverlay();
-    deletion.mutate(deletedLesson.id, {
-      onSuccess: () => {
+    deletion.mutate(currentLesson, {
+      onSuccess: (deletedLesson) => {
         navigateBack();
-        showToast({
-          message: `Deleted “${deletedLesson.title}”`,
-          action: { label: 'Undo', onPress: () => restoreLesson(deletedLesson) },
+        showUndoToast({
+          message: `Deleted “${currentLesson.title}”`,
+          failureSummary: 'Couldn’t restore the lesson.',
+          onUndo: () => restoreLesson(deletedLesson),
         });
       },
     });
@@ -63,7 +65,7 @@ export function LessonScreen(): ReactElement {
           variant="secondary"
           icon={Plus}
           label="Add passage"
-          onPress={() => router.push(buildAddPassagesPath(lessonId))}
+          onPress={() => router.navigate(buildAddPassagesPath(lessonId))}
         />
         <Button
           icon={Share}

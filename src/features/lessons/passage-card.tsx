@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
+import { PassageComment } from './passage-comment';
 import type { PassageWithPreview } from '../../data/lessons/lesson-text-store';
 import { formatRangeReference } from '../../domain/reference-format';
 import { buildRangePath } from '../../domain/routes';
@@ -10,46 +12,29 @@ import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { PassagePreviewText } from '../../ui/passage-preview-text';
-import { TextButton } from '../../ui/text-button';
-import { createStylesHook } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 export const DRAG_DELAY_MS = 250;
 
 interface PassageCardProps {
+  lessonId: string;
   passage: PassageWithPreview;
   onOptionsPress: () => void;
-  onCommentPress: () => void;
 }
 
 /** A tap on the handle opens the options, which can also move the passage. A long press on it starts a drag. */
-export function PassageCard({ passage, onOptionsPress, onCommentPress }: PassageCardProps): ReactElement {
-  const styles = useStyles();
+export function PassageCard({ lessonId, passage, onOptionsPress }: PassageCardProps): ReactElement {
   const startDrag = useReorderableDrag();
   const reference = formatRangeReference(passage);
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => router.push(buildRangePath(passage))} style={styles.passage}>
+      <Touchable onPress={() => router.navigate(buildRangePath(passage))} style={styles.passage}>
         <AppText variant="reference" style={styles.reference}>
           {reference}
         </AppText>
         <PassagePreviewText passage={passage.preview} />
       </Touchable>
-      {passage.comment === '' ? (
-        <TextButton
-          label="Add a comment"
-          aria-label={`Add a comment on ${reference}`}
-          onPress={onCommentPress}
-          style={styles.addComment}
-        />
-      ) : (
-        <Touchable accessibilityHint="Edits the comment" onPress={onCommentPress} style={styles.comment}>
-          <AppText numberOfLines={8} style={styles.commentText}>
-            {passage.comment}
-          </AppText>
-        </Touchable>
-      )}
+      <PassageComment lessonId={lessonId} passage={passage} />
       <IconButton
         icon={GripHorizontal}
         color="textMuted"
@@ -63,20 +48,9 @@ export function PassageCard({ passage, onOptionsPress, onCommentPress }: Passage
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { marginBottom: 12 },
   passage: { gap: 4 },
   reference: { marginRight: 32 },
   handle: { position: 'absolute', top: 4, right: 4 },
-  addComment: { alignSelf: 'flex-start', marginBottom: -12 },
-  comment: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    marginTop: 10,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: RADII.tile,
-    backgroundColor: colors.surfaceMuted,
-  },
-  commentText: { fontSize: 14, lineHeight: 20 },
-}));
+});

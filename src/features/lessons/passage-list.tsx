@@ -1,24 +1,22 @@
-import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { buildCommentPath } from './lesson-routes';
 import { DRAG_DELAY_MS, PassageCard } from './passage-card';
 import { PassageOptionsSheet } from './passage-options-sheet';
+import { useDeletePassage, useRestorePassage } from '../../data/lessons/lesson-deletion-queries';
 import { useLessonChange } from '../../data/lessons/lesson-queries';
 import type { PassageWithPreview } from '../../data/lessons/lesson-text-store';
-import { deletePassage, movePassage, restorePassage, type PassagePosition } from '../../data/lessons/passage-store';
+import { movePassage, type PassagePosition } from '../../data/lessons/passage-store';
 import { formatCount } from '../../domain/count-format';
 import { reorderPassages, type Lesson } from '../../domain/lessons/lesson';
 import { formatRangeReference } from '../../domain/reference-format';
 import { EmptyState } from '../../ui/empty-state';
 import { useContentPadding } from '../../ui/screen-scroll-view';
 import { ScreenTitle } from '../../ui/screen-title';
-import type { LabeledAction } from '../../ui/text-button';
-import { useShowToast } from '../../ui/toast';
+import { useUndoToast } from '../../ui/use-undo-toast';
 
 /** The list's pan starts just after the handle's long press, so it never competes with scrolling or the back swipe. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
@@ -26,9 +24,9 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 export function PassageList({ lesson }: { lesson: Lesson<PassageWithPreview> }): ReactElement {
   const lessonId = lesson.id;
   const movement = useLessonChange(movePassage);
-  const removal = useLessonChange(deletePassage);
-  const restoration = useLessonChange(restorePassage);
-  const showToast = useShowToast();
+  const { mutate: deletePassage } = useDeletePassage(lessonId);
+  const { mutateAsync: restorePassage } = useRestorePassage(lessonId);
+  const showUndoToast = useUndoToast();
   const contentPadding = useContentPadding();
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
   const [selection, setSelection] = useState<PassagePosition | null>(null);
@@ -46,17 +44,14 @@ export function PassageList({ lesson }: { lesson: Lesson<PassageWithPreview> }):
 
   function removeWithUndo(position: PassagePosition): void {
     setSelection(null);
-    const undoAction: LabeledAction = {
-      label: 'Undo',
-      onPress: () => restoration.mutate({ lessonId, value: position }),
-    };
-    removal.mutate(
-      { lessonId, value: position.passage.id },
-      {
-        onSuccess: () =>
-          showToast({ message: `Removed ${formatRangeReference(position.passage)}`, action: undoAction }),
-      },
-    );
+    deletePassage(position, {
+      onSuccess: (deletedPassage) =>
+        showUndoToast({
+          message: `Removed ${formatRangeReference(position.passage)}`,
+          failureSummary: 'Couldn’t restore the passage.',
+          onUndo: () => restorePassage(deletedPassage),
+        }),
+    });
   }
 
   return (
@@ -65,11 +60,7 @@ export function PassageList({ lesson }: { lesson: Lesson<PassageWithPreview> }):
         data={passages}
         keyExtractor={(passage) => passage.id}
         renderItem={({ item: passage, index }) => (
-          <PassageCard
-            passage={passage}
-            onOptionsPress={() => setSelection({ passage, index })}
-            onCommentPress={() => router.push(buildCommentPath(lessonId, passage.id))}
-          />
+          <PassageCard lessonId={lessonId} passage={passage} onOptionsPress={() => setSelection({ passage, index })} />
         )}
         onReorder={({ from, to }) => {
           const passage = passages[from];

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { PassageEditor } from './editor/passage-editor';
 import { ReadInContextButton } from './editor/read-in-context-button';
-import { buildNoteDraftKey } from '../../data/drafts/draft-store';
 import { useNote, useRestoreNote, useSaveNote } from '../../data/notes/note-queries';
 import { useVerses } from '../../data/verses/verse-queries';
+import { buildNoteDraftKey } from '../../domain/notes/draft-key';
 import { MAX_NOTE_LENGTH } from '../../domain/notes/note';
 import { isOmittedVerse } from '../../domain/omitted-verses';
 import { formatVerseReference } from '../../domain/reference-format';

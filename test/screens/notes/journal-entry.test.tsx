@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   allowWrites,
@@ -10,9 +10,9 @@ import {
   killAndRestartApp,
   openPath,
   renderEntryEditor,
-} from './editor-support';
+} from './support/editor-steps';
 import { listDraftKeys } from '../../../src/data/drafts/draft-store';
-import { advanceTime, enterText, pressButton, setAppState } from '../../support/interactions';
+import { advanceTime, enterText, pressButton, runAction, setAppState } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 const FIELD_LABEL = 'Your reflection';
@@ -30,6 +30,17 @@ it('opens today’s entry and verse from the Journal tab', async () => {
 
   expect(screen.getByRole('heading', { name: 'Sat, Jan 9' })).toBeOnTheScreen();
   expect(screen.getByText(/^Thou wilt keep him in perfect peace/)).toBeOnTheScreen();
+});
+
+it('opens one editor on a double tap', async () => {
+  await renderApp({ initialUrl: '/journal' });
+  const button = screen.getByRole('button', { name: 'Write today’s reflection' });
+  await runAction(() => fireEvent.press(button));
+  await runAction(() => fireEvent.press(button));
+
+  await pressButton('Done');
+
+  expect(screen).toHavePathname('/journal');
 });
 
 it('shows the start of the entry on the Journal tab', async () => {
@@ -145,6 +156,15 @@ describe('autosave', () => {
     await setAppState('active');
 
     expect(await getEntryText(services)).toBe('Calm');
+  });
+
+  it('announces the draft when Back leaves text past the limit', async () => {
+    await renderEntryEditor();
+    await enterAndAutosave('a'.repeat(20_001));
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Kept your reflection as a draft');
   });
 
   it('keeps text past the limit as a draft only', async () => {

@@ -11,7 +11,7 @@ import {
   NOTE_PATH,
   openPath,
   renderNoteEditor,
-} from './editor-support';
+} from './support/editor-steps';
 import { listDraftKeys } from '../../../src/data/drafts/draft-store';
 import { saveNote } from '../../../src/data/notes/note-store';
 import { enterText, pressButton, setAppState } from '../../support/interactions';

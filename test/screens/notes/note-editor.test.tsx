@@ -9,7 +9,7 @@ import {
   NOTE_PATH,
   openPath,
   renderNoteEditor,
-} from './editor-support';
+} from './support/editor-steps';
 import { getNote } from '../../../src/data/notes/note-store';
 import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';

@@ -6,21 +6,16 @@ import { EditorLayout, type EditorContent } from './editor-layout';
 import { useTextEditor, type TextEditorOptions } from './use-text-editor';
 import { useUnmount } from './use-unmount';
 import { Button } from '../../../ui/button';
-import { useShowToast } from '../../../ui/toast';
 
 export type PassageEditorProps = TextEditorOptions & EditorContent;
 
 /** A screen that edits the user's text on a passage, with Save and Delete. Leaving without Save keeps a draft. */
 export function PassageEditor(props: PassageEditorProps): ReactElement {
   const editor = useTextEditor(props);
-  const showToast = useShowToast();
   // Fixed at mount, so that Delete does not appear during the closing transition after the first Save.
   const [hadSavedText] = useState(editor.savedText !== '');
 
-  useUnmount(() => {
-    const isDraftKept = editor.hasUnsavedText && !editor.draft.hasWriteFailed && !editor.isClosing;
-    if (isDraftKept) showToast({ message: `Kept your ${editor.itemName} as a draft` });
-  });
+  useUnmount(editor.announceDraft);
 
   return (
     <EditorLayout {...props} editor={editor}>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { OMITTED_VERSE_EXPLANATION } from '../../../domain/omitted-verses';
 import type { StyledText } from '../../../domain/text-segments';
-import { AppText } from '../../../ui/app-text';
 import { createStylesHook } from '../../../ui/theme';
-import { VerseSpans } from '../../../ui/verse-spans';
+import { VerseSummary } from '../../../ui/verse-summary';
 
 export interface PassageQuoteProps {
   reference: string;
@@ -18,19 +16,12 @@ export function PassageQuote({ reference, passage }: PassageQuoteProps): ReactEl
   const styles = useStyles();
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.quote} contentContainerStyle={styles.content}>
-      <AppText variant="reference">{reference}</AppText>
-      {passage ? (
-        <AppText variant="verse">
-          <VerseSpans verse={passage} />
-        </AppText>
-      ) : (
-        <AppText variant="secondary">{OMITTED_VERSE_EXPLANATION}</AppText>
-      )}
+      <VerseSummary reference={reference} verse={passage} />
     </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   quote: { flexGrow: 0, flexShrink: 1, maxHeight: '45%', backgroundColor: colors.surfaceMuted },
-  content: { gap: 4, paddingHorizontal: 16, paddingVertical: 14 },
+  content: { paddingHorizontal: 16, paddingVertical: 14 },
 }));

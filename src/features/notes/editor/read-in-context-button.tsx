@@ -9,7 +9,7 @@ import { IconButton } from '../../../ui/icon-button';
 export function ReadInContextButton({ verseId }: { verseId: number }): ReactElement {
   function openReader(): void {
     Keyboard.dismiss();
-    router.push(buildVersePath(verseId));
+    router.navigate(buildVersePath(verseId));
   }
   return <IconButton icon={BookOpen} label="Read in context" onPress={openReader} />;
 }

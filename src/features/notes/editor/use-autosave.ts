@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -9,7 +10,11 @@ const AUTOSAVE_DEBOUNCE_MS = 600;
 const AUTOSAVE_MAX_WAIT_MS = 5_000;
 
 /** Saves after a pause in typing, when the app leaves the foreground, and when the editor closes. */
-export function useAutosave({ draft, hasUnsavedText, isClosing, saveText }: TextEditor): void {
+export function useAutosave(editor: TextEditor): void {
+  const { draft, lengthStatus, hasUnsavedText, isClosing, saveText, announceDraft } = editor;
+  // A covered editor sees the draft of a second editor above it, and must leave saving to that one.
+  const isFocused = useIsFocused();
+
   // A cleared field is often the start of a rewrite, so it deletes the saved text only when the editor closes.
   function saveUnsavedText(): void {
     if (hasUnsavedText && !isClosing) void saveText();
@@ -17,16 +22,19 @@ export function useAutosave({ draft, hasUnsavedText, isClosing, saveText }: Text
 
   const scheduleSave = useDebouncedCallback(saveUnsavedText, AUTOSAVE_DEBOUNCE_MS, { maxWait: AUTOSAVE_MAX_WAIT_MS });
   useEffect(() => {
-    if (!hasUnsavedText) return;
+    if (!hasUnsavedText || !isFocused) return;
     scheduleSave();
     // With no stored draft, a kill during the debounce interval would lose the edit.
     if (draft.hasWriteFailed) scheduleSave.flush();
-  }, [draft.text, draft.hasWriteFailed, hasUnsavedText, scheduleSave]);
+  }, [draft.text, draft.hasWriteFailed, hasUnsavedText, isFocused, scheduleSave]);
 
   // Resuming retries a failed save, since the user may have left to free storage.
-  useAppStateChange(saveUnsavedText);
+  useAppStateChange(() => {
+    if (isFocused) saveUnsavedText();
+  });
   useUnmount(() => {
     scheduleSave.cancel();
-    if (!isClosing) void saveText();
+    if (lengthStatus.isOverLimit) announceDraft();
+    else if (!isClosing) void saveText();
   });
 }

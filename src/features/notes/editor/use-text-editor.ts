@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDeletionUndo } from './use-deletion-undo';
@@ -40,6 +40,8 @@ export interface TextEditor {
   failureMessage: string | null;
   /** Saves the field, or deletes the saved text when the field is blank. Resolves to false when that is not done. */
   saveText: () => Promise<boolean>;
+  /** Tells the user that closing the editor left a draft, when it did. */
+  announceDraft: () => void;
   saveAndClose: () => void;
   deleteAndClose: () => void;
 }
@@ -48,6 +50,7 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
   const { itemName, draftKey, savedText, maxLength, onSave, onRestore } = options;
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const showToast = useShowToast();
   const offerUndo = useDeletionUndo();
   const draft = useDraft(draftKey, savedText);
@@ -58,10 +61,16 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
   const hasUnsavedText = !isBlank(draft.text) && draft.text !== savedText;
   const isCleared = isBlank(draft.text) && savedText !== '';
 
-  // An effect does not run after unmounting, so Back during a slow write cannot close a second screen.
+  // During a slow write the user can go back or open another screen, and neither of those screens must close.
   useEffect(() => {
-    if (status === 'finished') navigateBack();
-  }, [status]);
+    if (status === 'finished' && isFocused) navigateBack();
+  }, [status, isFocused]);
+
+  // A screen above this one can open a second editor for the same text.
+  const reloadDraft = useEffectEvent(draft.reloadDraft);
+  useEffect(() => {
+    if (isFocused) reloadDraft();
+  }, [isFocused]);
 
   async function writeText(text: string, failureSummary: string): Promise<boolean> {
     try {
@@ -89,6 +98,11 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
     return writeText(draft.text, `Couldn’t save your ${itemName}.`);
   }
 
+  function announceDraft(): void {
+    const isDraftKept = hasUnsavedText && !draft.hasWriteFailed && status === 'editing';
+    if (isDraftKept) showToast({ message: `Kept your ${itemName} as a draft` });
+  }
+
   async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
     if (status !== 'editing') return;
     setStatus('writing');
@@ -112,6 +126,7 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
     isClosing: status !== 'editing',
     failureMessage,
     saveText,
+    announceDraft,
     saveAndClose: () => void writeAndClose(saveText),
     deleteAndClose: () => void writeAndClose(deleteText),
   };

@@ -6,7 +6,6 @@ import { match } from 'ts-pattern';
 import { formatRelativeDate, parseLocalDate } from '../../../domain/local-date';
 import type { Annotation } from '../../../domain/notes/annotation';
 import { buildExcerpt } from '../../../domain/notes/excerpt';
-import { OMITTED_VERSE_EXPLANATION } from '../../../domain/omitted-verses';
 import { formatVerseReference } from '../../../domain/reference-format';
 import { buildJournalEntryPath, buildNotePath, buildVersePath } from '../../../domain/routes';
 import { splitTextSegments } from '../../../domain/text-segments';
@@ -15,7 +14,7 @@ import { TouchableCard } from '../../../ui/card';
 import { getHighlightSwatch } from '../../../ui/highlight-colors';
 import { createStylesHook, useColors } from '../../../ui/theme';
 import { FONTS, RADII } from '../../../ui/tokens';
-import { VerseSpans } from '../../../ui/verse-spans';
+import { VerseSummary } from '../../../ui/verse-summary';
 
 interface AnnotationCardProps {
   annotation: Annotation;
@@ -48,26 +47,18 @@ export const AnnotationCard = memo(function AnnotationCard({
 
   function openAnnotation(): void {
     Keyboard.dismiss();
-    router.push(buildAnnotationPath(annotation));
+    router.navigate(buildAnnotationPath(annotation));
   }
 
   return (
     <TouchableCard onPress={openAnnotation} style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="reference">{formatVerseReference(annotation.verseId)}</AppText>
-        <AppText variant="caption">
-          {formatRelativeDate(time, currentDate)} · {kindLabel}
-        </AppText>
-      </View>
-      {annotation.verse ? (
-        <AppText variant="verse" numberOfLines={annotation.kind === 'highlight' ? undefined : 3}>
-          <Text style={{ backgroundColor: swatch?.backgroundColor }}>
-            <VerseSpans verse={annotation.verse} />
-          </Text>
-        </AppText>
-      ) : (
-        <AppText variant="secondary">{OMITTED_VERSE_EXPLANATION}</AppText>
-      )}
+      <VerseSummary
+        reference={formatVerseReference(annotation.verseId)}
+        verse={annotation.verse}
+        caption={`${formatRelativeDate(time, currentDate)} · ${kindLabel}`}
+        highlightBackgroundColor={swatch?.backgroundColor}
+        numberOfLines={annotation.kind === 'highlight' ? undefined : 3}
+      />
       {annotation.kind !== 'highlight' && <NoteExcerpt text={annotation.text} searchTerms={searchTerms} />}
     </TouchableCard>
   );
@@ -92,14 +83,6 @@ function NoteExcerpt({ text, searchTerms }: { text: string; searchTerms: readonl
 
 const useStyles = createStylesHook((colors) => ({
   card: { marginBottom: 12 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    marginBottom: 4,
-  },
   excerpt: {
     marginTop: 12,
     paddingHorizontal: 12,

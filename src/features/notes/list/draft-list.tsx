@@ -3,9 +3,10 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getStoredDraft, parseDraftKey, type DraftTarget } from '../../../data/drafts/draft-store';
+import { getStoredDraft } from '../../../data/drafts/draft-store';
 import { useDraftKeys } from '../../../data/drafts/use-draft-keys';
 import { useStoredValue } from '../../../data/stored-value';
+import { parseDraftKey, type DraftTarget } from '../../../domain/notes/draft-key';
 import { formatEntryDate } from '../../../domain/notes/entry-date';
 import { buildExcerpt } from '../../../domain/notes/excerpt';
 import { formatVerseReference } from '../../../domain/reference-format';
@@ -64,7 +65,7 @@ function DraftRow({ draftKey, target, currentDate }: DraftRowProps): ReactElemen
       ? { title: formatVerseReference(target.verseId), path: buildNotePath(target.verseId) }
       : { title: formatEntryDate(target.date, currentDate), path: buildJournalEntryPath(target.date) };
   return (
-    <Touchable onPress={() => router.push(path)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(path)} style={styles.row}>
       <IconBadge icon={FilePen} />
       <View style={styles.labels}>
         <AppText variant="reference">{title}</AppText>

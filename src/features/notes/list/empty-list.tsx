@@ -41,7 +41,7 @@ export function EmptyList({ filter, currentDate, onClearFilter }: EmptyListProps
   }
   const action =
     filter.kind === 'journalEntry'
-      ? { label: 'Write today’s reflection', onPress: () => router.push(buildJournalEntryPath(currentDate)) }
+      ? { label: 'Write today’s reflection', onPress: () => router.navigate(buildJournalEntryPath(currentDate)) }
       : { label: 'Open the Library', onPress: () => router.dismissTo('/library') };
   return (
     <EmptyState {...EMPTY_STATES[filter.kind]}>

@@ -8,6 +8,7 @@ import { AppText } from '../../../ui/app-text';
 import { getHighlightSwatch } from '../../../ui/highlight-colors';
 import { OptionMenu, type MenuOption } from '../../../ui/option-menu';
 import { createStylesHook, useColors } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
 
 interface ListToolbarProps {
   matchCount: number;
@@ -39,6 +40,8 @@ export function ListToolbar({
 }: ListToolbarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const countText = formatCount(matchCount, KIND_NOUNS[filter.kind]);
+  useAnnouncement(countText);
   const colorOptions: MenuOption<HighlightColor | null>[] = [
     { value: null, label: 'Any color', leading: <View style={styles.swatch} /> },
     ...HIGHLIGHT_COLORS.map((color) => {
@@ -49,8 +52,8 @@ export function ListToolbar({
 
   return (
     <View style={styles.toolbar}>
-      <AppText variant="reference" color="text" aria-live="polite" style={styles.count}>
-        {formatCount(matchCount, KIND_NOUNS[filter.kind])}
+      <AppText variant="reference" color="text" style={styles.count}>
+        {countText}
       </AppText>
       <OptionMenu title="Highlight color" options={colorOptions} value={filter.color} onValueChange={onColorChange} />
       <OptionMenu title="Sort by" options={ORDER_OPTIONS} value={order} onValueChange={onOrderChange} />

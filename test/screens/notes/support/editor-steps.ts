@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { getJournalEntry, saveJournalEntry } from '../../../src/data/journal-entries/journal-entry-store';
-import { getNote, saveNote } from '../../../src/data/notes/note-store';
-import { runAction } from '../../support/interactions';
-import { renderApp, restartApp } from '../../support/render-app';
-import { createUserDatabasePath } from '../../support/test-database';
-import { createTestServices, type TestServices } from '../../support/test-services';
+import { getJournalEntry, saveJournalEntry } from '../../../../src/data/journal-entries/journal-entry-store';
+import { getNote, saveNote } from '../../../../src/data/notes/note-store';
+import { runAction } from '../../../support/interactions';
+import { renderApp, restartApp } from '../../../support/render-app';
+import { createUserDatabasePath } from '../../../support/test-database';
+import { createTestServices, type TestServices } from '../../../support/test-services';
 
 export const JOHN_3_16 = 43_003_016;
 export const NOTE_PATH = '/note/43003016';
