@@ -8,11 +8,11 @@ import { listDraftKeys } from '../../src/data/drafts/draft-store';
 import { getReadingPosition } from '../../src/data/reading-position/reading-position-store';
 import { readSettings } from '../../src/data/settings/settings-store';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { copyVersion1Database, dumpUserStorage, dumpUserTables } from '../data/user-data/user-data-support';
 import { BACKUP_V1 } from '../fixtures';
 import { advanceTime, pressButton, pressTab, runAction, setAppState } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
+import { copyVersion1Database, dumpUserStorage, dumpUserTables } from '../support/user-storage';
 
 async function renderAppWithData(initialUrl = '/settings') {
   const services = await createTestServices(copyVersion1Database());

@@ -71,13 +71,24 @@ it('shows the progress of an export', async () => {
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 3, max: 9 });
 });
 
-it('warns about a backup that is too large to restore', async () => {
-  const { keyValueStore } = await renderBackupScreen();
-  writeDraft(keyValueStore, 'note.1001001', { text: '神'.repeat(17_500_000), baseText: '' });
+describe('a backup over 50 MB', () => {
+  async function exportOversizedBackup() {
+    const { keyValueStore } = await renderBackupScreen();
+    writeDraft(keyValueStore, 'note.1001001', { text: '神'.repeat(17_500_000), baseText: '' });
+    await pressButton('Export backup');
+  }
 
-  await pressButton('Export backup');
+  it('is reported as too large to restore', async () => {
+    await exportOversizedBackup();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/over 50 MB/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/over 50 MB, so the app can’t restore it/);
+  });
+
+  it('does not count as the last backup', async () => {
+    await exportOversizedBackup();
+
+    expect(screen.getByText('None yet')).toBeOnTheScreen();
+  });
 });
 
 it('shares the notes as Markdown, with their verses', async () => {

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { countNotes, getNote, saveNote } from '../../src/data/notes/note-store';
 import { readSettings } from '../../src/data/settings/settings-store';
-import { dumpUserStorage } from '../data/user-data/user-data-support';
 import { BACKUP_V1_TEXT } from '../fixtures';
 import { enterText, pressButton, pressHardwareBack, runAction } from '../support/interactions';
 import { renderApp } from '../support/render-app';
+import { dumpUserStorage } from '../support/user-storage';
 
 async function renderBackupScreen(pickedText = BACKUP_V1_TEXT) {
   const services = await renderApp({ initialUrl: '/backup' });

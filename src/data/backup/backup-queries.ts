@@ -19,7 +19,7 @@ const LAST_EXPORT_TIME: StoredValue<number | null> = {
 
 export type PickedBackup = BackupParseResult & { fileName: string };
 
-/** Returns the creation time of the last backup file that the user could have saved. */
+/** Returns the creation time of the last restorable backup file that the user could have saved. */
 export function useLastExportTime(): number | null {
   return useStoredValue(LAST_EXPORT_TIME);
 }
@@ -30,11 +30,12 @@ export function useExportBackup(): UseMutationResult<{ isOversized: boolean }, E
     mutationFn: async (onProgress) => {
       const exportedAt = Date.now();
       const file = await createBackupFile({ database, keyValueStore }, exportedAt, onProgress);
+      const isOversized = new TextEncoder().encode(file.content).length > MAX_BACKUP_BYTE_COUNT;
       const outcome = await shareService.shareTextFile(file);
       // Android can report `cancelled` after a successful share, so only a cancellation on iOS is certain.
       const isCancelled = outcome === 'cancelled' && Platform.OS === 'ios';
-      if (!isCancelled) writeStoredValue(keyValueStore, LAST_EXPORT_TIME, exportedAt);
-      return { isOversized: new TextEncoder().encode(file.content).length > MAX_BACKUP_BYTE_COUNT };
+      if (!isCancelled && !isOversized) writeStoredValue(keyValueStore, LAST_EXPORT_TIME, exportedAt);
+      return { isOversized };
     },
     meta: { failureSummary: 'Couldn’t export your backup.' },
   });

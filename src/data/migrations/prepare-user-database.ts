@@ -1,5 +1,5 @@
-import type { Database } from '../../services/database';
 import { MIGRATIONS } from './migrations';
+import type { Database } from '../../services/database';
 
 export class UnsupportedSchemaVersionError extends Error {
   constructor(schemaVersion: number, maxSchemaVersion: number) {
@@ -21,13 +21,17 @@ export async function prepareUserDatabase(
   if (schemaVersion > migrations.length) throw new UnsupportedSchemaVersionError(schemaVersion, migrations.length);
 
   // secure_delete overwrites deleted rows, so the file does not retain the text of a deleted note.
-  await database.executeScript('PRAGMA foreign_keys = ON; PRAGMA main.secure_delete = ON;');
+  await database.executeScript('PRAGMA main.secure_delete = ON');
 
   for (const [index, script] of migrations.entries()) {
     if (index < schemaVersion) continue;
+    // With foreign keys on, a script that rebuilds `lessons` would delete every passage at its DROP TABLE.
+    // The script cannot turn them off itself, because the pragma has no effect inside a transaction.
+    await database.executeScript('PRAGMA foreign_keys = OFF');
     await database.runInTransaction(async (transaction) => {
       await transaction.executeScript(script);
       await transaction.executeScript(`PRAGMA main.user_version = ${index + 1}`);
     });
   }
+  await database.executeScript('PRAGMA foreign_keys = ON');
 }

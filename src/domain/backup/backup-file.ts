@@ -17,11 +17,13 @@ const newerVersionSchema = z.object({ version: z.number().gt(BACKUP_VERSION) });
 
 /** Validates all of `text`. The format and version are checked first, because a newer version can have any shape. */
 export function parseBackup(text: string): BackupParseResult {
-  if (text.trim() === '') return { status: 'empty' };
+  // trim() also removes a byte-order mark, which JSON.parse rejects.
+  const jsonText = text.trim();
+  if (jsonText === '') return { status: 'empty' };
 
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(jsonText);
   } catch {
     // `format` is the first property of the file, so a truncated backup still contains it.
     return { status: text.includes(BACKUP_FORMAT) ? 'malformed' : 'foreign' };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FAVORITE_SOURCES, HIGHLIGHT_COLORS } from '../annotations';
 import { BOOKS } from '../books';
-import { findPassage, type PassageKey } from '../plan/plan-passage';
+import type { PassageKey } from '../plan/plan-passage';
 import { translationIdSchema } from '../translation-contract';
 import { decodeVerseId, type VerseRange } from '../verse-id';
 import { isValidChapter, verseIdSchema } from '../verse-id-schema';
@@ -13,12 +13,16 @@ const MAX_TIMESTAMP = 8_640_000_000_000_000;
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 const idSchema = z.string().min(1);
 
+function areKeysUnique(keys: readonly (string | number)[]): boolean {
+  return new Set(keys).size === keys.length;
+}
+
 /** An array in which no two records have the same key. A duplicate would silently replace the other record. */
 export function createUniqueArraySchema<Item>(
   itemSchema: z.ZodType<Item>,
   getKey: (item: Item) => string | number,
 ): z.ZodType<Item[]> {
-  return z.array(itemSchema).refine((items) => new Set(items.map(getKey)).size === items.length, 'Duplicate key');
+  return z.array(itemSchema).refine((items) => areKeysUnique(items.map(getKey)), 'Duplicate key');
 }
 
 export function formatPassageKey({ day, passageIndex }: PassageKey): string {
@@ -60,12 +64,16 @@ const lessonSchema = z.object({
   title: z.string(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  passages: createUniqueArraySchema(lessonPassageSchema, ({ id }) => id),
+  passages: z.array(lessonPassageSchema),
 });
 
-const planPassageSchema = z
-  .object({ day: z.int(), passageIndex: z.int(), doneAt: timestampSchema })
-  .refine((key) => findPassage(key) !== undefined, 'Invalid plan passage');
+const lessonListSchema = createUniqueArraySchema(lessonSchema, ({ id }) => id).refine(
+  (lessons) => areKeysUnique(lessons.flatMap(({ passages }) => passages.map(({ id }) => id))),
+  'Duplicate passage id',
+);
+
+// The plan ignores a checkmark on a passage that it lacks, so a change to the plan cannot invalidate a backup.
+const planPassageSchema = z.object({ day: z.int().min(1), passageIndex: z.int().min(0), doneAt: timestampSchema });
 
 const historyEntrySchema = z
   .object({
@@ -92,7 +100,7 @@ export const userRecordsSchema = z.object({
   journalEntries: createUniqueArraySchema(journalEntrySchema, ({ date }) => date),
   highlights: createUniqueArraySchema(highlightSchema, ({ verseId }) => verseId),
   favorites: createUniqueArraySchema(favoriteSchema, ({ verseId }) => verseId),
-  lessons: createUniqueArraySchema(lessonSchema, ({ id }) => id),
+  lessons: lessonListSchema,
   planStartDate: z.iso.date().nullable(),
   planProgress: createUniqueArraySchema(planPassageSchema, formatPassageKey),
   historyEntries: createUniqueArraySchema(historyEntrySchema, ({ id }) => id),

@@ -53,7 +53,7 @@ export function ExportSection(): ReactElement {
         <Banner
           isError
           icon={TriangleAlert}
-          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, which is too large to restore. Export your notes too, to keep a readable copy.`}
+          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, so the app can’t restore it. Keep the file, and use Export notes for a copy that you can read.`}
           style={styles.banner}
         />
       )}

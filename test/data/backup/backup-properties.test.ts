@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { backupArbitrary } from './backup-arbitrary';
+import { backupArbitrary } from './support/backup-arbitrary';
 import { createBackup, restoreBackup } from '../../../src/data/backup/backup-store';
 import { createBackupFile } from '../../../src/data/backup/export-files';
 import { deleteAllUserRows } from '../../../src/data/user-data/user-data-store';
 import type { UserStorage } from '../../../src/data/user-data/user-storage';
 import type { Backup } from '../../../src/domain/backup/backup';
 import { parseBackup } from '../../../src/domain/backup/backup-file';
-import { createTestStorage, dumpUserStorage } from '../user-data/user-data-support';
+import { createTestStorage, dumpUserStorage } from '../../support/user-storage';
 
 const PARAMETERS = { seed: 20_270_109, numRuns: 150 };
 

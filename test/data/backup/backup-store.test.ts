@@ -11,7 +11,7 @@ import {
   dumpUserStorage,
   dumpUserTables,
   injectFailure,
-} from '../user-data/user-data-support';
+} from '../../support/user-storage';
 
 const JOHN_3_16 = 43_003_016;
 

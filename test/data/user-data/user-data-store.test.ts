@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { countStatements, createPopulatedStorage, dumpUserTables, injectFailure } from './user-data-support';
 import { updatePassageComment } from '../../../src/data/lessons/passage-store';
 import { saveNote } from '../../../src/data/notes/note-store';
 import { deleteAllUserRows } from '../../../src/data/user-data/user-data-store';
 import { BACKUP_V1 } from '../../fixtures';
+import { countStatements, createPopulatedStorage, dumpUserTables, injectFailure } from '../../support/user-storage';
 
 it('empties every table in the schema', async () => {
   const { database } = await createPopulatedStorage();

@@ -9,6 +9,7 @@ function replaceValue(path: string, value: unknown) {
 
 it.each([
   ['its original text', BACKUP_V1_TEXT],
+  ['a byte-order mark', `\uFEFF${BACKUP_V1_TEXT}`],
   ['CRLF line endings', BACKUP_V1_TEXT.replaceAll('\n', '\r\n')],
   ['tab indentation', JSON.stringify(BACKUP_V1, null, '\t')],
   ['no whitespace', JSON.stringify(BACKUP_V1)],
@@ -27,6 +28,10 @@ it.each([
   'recentSearches[0].query',
 ])('has no length limit on %s', (path) => {
   expect(parseBackup(replaceValue(path, 'a'.repeat(1_000_000))).status).toBe('valid');
+});
+
+it('accepts a checkmark on a passage that the plan lacks', () => {
+  expect(parseBackup(replaceValue('planProgress[0].passageIndex', 9)).status).toBe('valid');
 });
 
 it.each(['', ' \r\n'])('reports %j as empty', (text) => {
@@ -65,6 +70,7 @@ it.each([
   ['lessons[0].passages[0].endVerseId', 41_001_001],
   ['historyEntries[0].translationId', '../kjv'],
   ['recentSearches[0].bookId', 67],
+  ['planProgress[0].day', 0],
   ['settings.fontSize', 99],
   ['readingPosition', 0],
 ])('names %s when it is %j', (path, value) => {
@@ -73,7 +79,7 @@ it.each([
 
 it.each([
   ['a chapter that its book lacks', 'historyEntries[1].chapter', 17, 'historyEntries[1]'],
-  ['a passage that the plan lacks', 'planProgress[0].day', 31, 'planProgress[0]'],
+  ['one passage id in two lessons', 'lessons[1]', { ...BACKUP_V1.lessons[0], id: 'copy' }, 'lessons'],
   ['two notes on one verse', 'notes[0].verseId', 43_003_016, 'notes'],
 ])('rejects %s', (_description, path, value, expectedPath) => {
   expect(parseBackup(replaceValue(path, value))).toEqual({ status: 'invalid', path: expectedPath });

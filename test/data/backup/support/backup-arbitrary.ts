@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import fc from 'fast-check';
 
-import { FAVORITE_SOURCES, HIGHLIGHT_COLORS } from '../../../src/domain/annotations';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../../src/domain/backup/backup';
+import { FAVORITE_SOURCES, HIGHLIGHT_COLORS } from '../../../../src/domain/annotations';
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../../../src/domain/backup/backup';
 
 // The key spaces are small, so that two generated backups have conflicting records.
 

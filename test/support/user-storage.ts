@@ -1,13 +1,13 @@
 import { copyFileSync } from 'node:fs';
 
-import { restoreBackup } from '../../../src/data/backup/backup-store';
-import { prepareUserDatabase } from '../../../src/data/migrations/prepare-user-database';
-import type { UserStorage } from '../../../src/data/user-data/user-storage';
-import type { SqlExecutor } from '../../../src/services/database';
-import { FakeKeyValueStore } from '../../fakes/fake-key-value-store';
-import type { InstrumentedDriver } from '../../fakes/instrumented-driver';
-import { BACKUP_V1, USER_DATABASE_V1_PATH } from '../../fixtures';
-import { createUserDatabasePath, openInstrumentedDatabase } from '../../support/test-database';
+import { restoreBackup } from '../../src/data/backup/backup-store';
+import { prepareUserDatabase } from '../../src/data/migrations/prepare-user-database';
+import type { UserStorage } from '../../src/data/user-data/user-storage';
+import type { SqlExecutor } from '../../src/services/database';
+import { FakeKeyValueStore } from '../fakes/fake-key-value-store';
+import type { InstrumentedDriver } from '../fakes/instrumented-driver';
+import { BACKUP_V1, USER_DATABASE_V1_PATH } from '../fixtures';
+import { createUserDatabasePath, openInstrumentedDatabase } from './test-database';
 
 /** Returns the path of a copy of the version 1 user database. */
 export function copyVersion1Database() {
