@@ -12,20 +12,28 @@ export function getPastTimestamp(dayCount: number, hourCount = 1): number {
 }
 
 /**
- * Starts the clock at `START_TIME`, and disables timeouts above `MAX_TIMEOUT_MS` so that a transient state persists.
- * The clock keeps running, because use-debounce compares `Date.now()` values and never fires on a stopped clock.
+ * Starts each page load at `START_TIME`, and disables timeouts above `MAX_TIMEOUT_MS` so that a transient state
+ * persists. The clock keeps running, because use-debounce never fires while `Date.now()` is constant.
+ * Playwright's clock does not fit: its `requestAnimationFrame` lags the real frames that `waitForStableLayout` counts.
  */
 export async function installClock(context: BrowserContext): Promise<void> {
-  await context.clock.install({ time: START_TIME });
-  await context.addInitScript((maxTimeoutMs) => {
-    const scheduleTimeout = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, timeoutMs = 0, ...handlerArguments: unknown[]) =>
-        scheduleTimeout(timeoutMs > maxTimeoutMs ? () => undefined : handler, timeoutMs, ...handlerArguments),
-    });
-  }, MAX_TIMEOUT_MS);
+  await context.addInitScript(setStartTime, START_TIME.getTime());
+  await context.addInitScript(disableLongTimeouts, MAX_TIMEOUT_MS);
 }
 
-export async function resetClock(context: BrowserContext): Promise<void> {
-  await context.clock.setSystemTime(START_TIME);
+/** Runs in the page. */
+function setStartTime(startTimestamp: number): void {
+  Date.now = () => startTimestamp + Math.floor(performance.now());
+  window.Date = new Proxy(Date, {
+    construct: (target, dateArguments, newTarget) =>
+      Reflect.construct(target, dateArguments.length === 0 ? [Date.now()] : dateArguments, newTarget),
+  });
+}
+
+/** Runs in the page. */
+function disableLongTimeouts(maxTimeoutMs: number): void {
+  window.setTimeout = new Proxy(window.setTimeout, {
+    apply: (target, _receiver, [handler, timeoutMs, ...handlerArguments]) =>
+      target(timeoutMs > maxTimeoutMs ? () => undefined : handler, timeoutMs, ...handlerArguments),
+  });
 }

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { resetClock } from './clock';
 import { VIEWPORTS } from './display';
 import { SAMPLE_BACKUPS, type SampleName } from './samples';
 import { openPath, restoreBackupFile } from './steps';
@@ -22,7 +21,6 @@ async function resetPageToEntries(page: Page, storageEntries: StorageEntries): P
   }, storageEntries);
   await page.setViewportSize(VIEWPORTS.phone);
   await page.emulateMedia({ colorScheme: 'light' });
-  await resetClock(page.context());
 }
 
 /** Restores the sample through the Backup screen on the first call, and returns the cached result afterward. */
