@@ -5,21 +5,19 @@ import { AppText } from '../../ui/app-text';
 import { useAnnouncement } from '../../ui/use-announcement';
 
 interface SearchMessageProps extends PropsWithChildren {
-  title?: string;
+  title: string;
   message: string;
 }
 
 /** A status directly under the filters, where the keyboard does not cover it. `children` are its buttons. */
 export function SearchMessage({ title, message, children }: SearchMessageProps): ReactElement {
-  useAnnouncement(title === undefined ? message : `${title}. ${message}`);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View style={styles.container}>
       <View>
-        {title !== undefined && (
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-        )}
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
         <AppText variant="secondary">{message}</AppText>
       </View>
       {children && <View style={styles.actions}>{children}</View>}

@@ -67,3 +67,9 @@ it('finds the hidden matches on "Clear filters"', async () => {
 
   expect(listReferences()[0]).toBe('John 11:35');
 });
+
+it('disables "Clear filters" when there is no filter', async () => {
+  await searchFor('qzxqzx');
+
+  expect(screen.getByRole('button', { name: 'Clear filters' })).toBeDisabled();
+});

@@ -13,29 +13,24 @@ interface NoMatchMessageProps {
   actions: SearchActions;
 }
 
-/** Has no title under a topic card, because that search did find something. */
 export function NoMatchMessage({ response, actions }: NoMatchMessageProps): ReactElement {
-  const { results, hasTopic } = response;
-  const hiddenCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
-  if (hasTopic && hiddenCount === 0) {
-    return <SearchMessage message="The ASV says this in other words. The topic gathers the passages about it." />;
-  }
-
-  const hasFilter = getFilterName(results.request) !== undefined;
-  const message =
-    hiddenCount > 0
-      ? `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`
-      : 'No verse has all of these words. The ASV may word it differently.';
+  const hasFilter = getFilterName(response.results.request) !== undefined;
   return (
-    <SearchMessage title={hasTopic ? undefined : 'No verses match'} message={message}>
-      {hasFilter && (
-        <Button
-          variant="secondary"
-          isCompact
-          label="Clear filters"
-          onPress={() => actions.setFilter(NO_SEARCH_FILTER)}
-        />
-      )}
+    <SearchMessage title="No verses match" message={formatExplanation(response)}>
+      <Button
+        variant="secondary"
+        isCompact
+        label="Clear filters"
+        disabled={!hasFilter}
+        onPress={() => actions.setFilter(NO_SEARCH_FILTER)}
+      />
     </SearchMessage>
   );
+}
+
+function formatExplanation({ results, hasTopic }: SearchResponse): string {
+  const hiddenCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
+  if (hiddenCount > 0) return `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`;
+  if (hasTopic) return 'The ASV says this in other words. The topic gathers the passages about it.';
+  return 'No verse has all of these words. The ASV may word it differently.';
 }
