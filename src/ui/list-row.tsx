@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -24,6 +24,9 @@ export interface ListRowProps extends TouchableProps {
   isFlush?: boolean;
 }
 
+/** At the default text size. The limit grows with the font scale, so larger text shows as much of the title. */
+const MAX_TITLE_LINE_COUNT = 3;
+
 export function ListRow({
   title,
   titleVariant = 'body',
@@ -43,7 +46,11 @@ export function ListRow({
       {icon && <IconBadge icon={icon} isDestructive={isDestructive} />}
       <View style={styles.labels}>
         <View style={styles.titles}>
-          <AppText variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
+          <AppText
+            variant={titleVariant}
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={Math.ceil(MAX_TITLE_LINE_COUNT * PixelRatio.getFontScale())}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}

@@ -11,11 +11,14 @@ interface ScreenTitleProps {
   isTabRoot?: boolean;
 }
 
+/** A longer title is set in smaller type, so that it does not fill a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 export function ScreenTitle({ title, overline, isTabRoot = false }: ScreenTitleProps): ReactElement {
   return (
     <View style={[styles.container, isTabRoot && styles.tabRoot]}>
       {overline !== undefined && <AppText variant="sectionLabel">{overline}</AppText>}
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" style={title.length > MAX_LARGE_TITLE_LENGTH && styles.longTitle}>
         {title}
       </AppText>
     </View>
@@ -25,4 +28,5 @@ export function ScreenTitle({ title, overline, isTabRoot = false }: ScreenTitleP
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', gap: 2, paddingBottom: 12 },
   tabRoot: { minHeight: 84 },
+  longTitle: { fontSize: 22, lineHeight: 29 },
 });

@@ -55,5 +55,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 48, marginLeft: 10 },
+  input: { flex: 1, minWidth: 0, minHeight: 48, marginLeft: 10, marginRight: 4 },
 }));

@@ -44,7 +44,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * maxHeightFraction;
+  // At a fractional height, scrolled content shows through above the header.
+  const maxHeight = Math.round(useWindowDimensions().height * maxHeightFraction);
   const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
   useEffect(() => {
     Keyboard.dismiss();
@@ -137,7 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 4,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: 8 },
   closeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 6 },
   closeCircle: {
     flex: 1,
