@@ -21,7 +21,7 @@ export function ReferenceRow({ range, renderAction, children }: ReferenceRowProp
   return (
     <View>
       <Divider />
-      <Touchable onPress={() => router.push(buildRangePath(range))} style={styles.passage}>
+      <Touchable onPress={() => router.navigate(buildRangePath(range))} style={styles.passage}>
         <AppText variant="reference" style={styles.reference}>
           {formatRangeReference(range)}
         </AppText>
