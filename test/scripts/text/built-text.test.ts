@@ -97,6 +97,10 @@ describe('the built text', () => {
     expect(invalidVerses).toEqual([]);
   });
 
+  it('applies the line correction of Psalm 24:8', () => {
+    expect(findVerse(19_024_008)?.lineOffsets).toBe('0 26 53');
+  });
+
   it.each([
     ['Exodus 15:2', 2_015_002],
     ['Job 19:25', 18_019_025],
