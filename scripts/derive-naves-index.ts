@@ -6,7 +6,10 @@ import { readKjvVerses } from '../server/sources/kjv';
 import { isOmittedVerse } from '../src/domain/omitted-verses';
 import { encodeVerseId } from '../src/domain/verse-id';
 import { getBaseHeading, NAVES_INDEX_PATH, writeNavesIndex, type NavesEntry } from './database/topics/naves-index';
-import { completeLabel, findDefiniteNouns, replaceRecurringLabel } from './naves/label-wording';
+import { completeLabel, findDefiniteNouns } from './naves/label-completion';
+import { correctPunctuation } from './naves/label-punctuation';
+import { correctSpelling } from './naves/label-spelling';
+import { replaceRecurringLabel } from './naves/label-wording';
 import {
   buildProperNounIndex,
   convertToMidSentenceCase,
@@ -29,12 +32,13 @@ function exportNavesModule(): string {
 }
 
 function rewordEntry(entry: NavesEntry, properNouns: ProperNounIndex, definiteNouns: ReadonlySet<string>): NavesEntry {
-  const label = replaceRecurringLabel(convertToSentenceCase(entry.label, properNouns));
+  const sentenceCaseLabel = convertToSentenceCase(entry.label, properNouns);
+  const label = replaceRecurringLabel(correctPunctuation(correctSpelling(sentenceCaseLabel)));
   const subject = convertToMidSentenceCase(getBaseHeading(entry.heading), properNouns);
   return {
     ...entry,
     heading: convertToSentenceCase(entry.heading, properNouns),
-    label: entry.isNested ? label : completeLabel(label, subject, definiteNouns),
+    label: completeLabel({ ...entry, label }, subject, definiteNouns),
     links: entry.links.map((link) => convertToSentenceCase(link, properNouns)),
   };
 }

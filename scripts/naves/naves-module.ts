@@ -12,6 +12,8 @@ const CORRECTIONS: readonly [RegExp, string][] = [
   [/\b1Joh\b/g, '1Jo'],
   [/' ([sS])\b/g, "'$1"],
   [/&amp;gt;|(?<=<\/ref>)=/g, ''],
+  [/\bS h\) aron\b/, 'Sharon'],
+  [/(?<=Jeremiah) 2<\/ref> <ref[^>]*>2 Ch\b/, ' 2Ch'],
   [/\bDIADEM\./g, 'DIADEM'],
   [/\bSCRIBE \(S\)/g, 'SCRIBE'],
 ];
@@ -26,6 +28,9 @@ const SEE_ALSO_PATTERN = /\b(?:[Aa]lso )?[Ss]ee(?: also| under)?,? ([A-Z]{2}.*)$
 
 /** Matches directions to a position on the printed page, such as ", see below" and "(which see)". */
 const PAGE_DIRECTION_PATTERN = /\(?\b(which see\b\)?|[Ss]ee,?( the)? (above|below)\b.*|([Aa]lso )?[Ss]ee( also)?$)/g;
+
+/** Matches a whole line that points to other printed lines, such as "See Sub-topics, below". */
+const DIRECTION_LINE_PATTERN = /\bsee\b.*(topics?|\b(above|below|under|following))\b/i;
 
 /** Parses the output of `mod2imp Nave`. Headings, labels and links keep the module's letter case. */
 export function parseNavesModule(moduleText: string): NavesEntry[] {
@@ -42,7 +47,7 @@ export function parseNavesModule(moduleText: string): NavesEntry[] {
         isNested: index > 0 && !TOP_LEVEL_LINE_PATTERN.test(line),
         ...parseLine(line),
       }))
-      .filter(({ label, ranges, links }) => label !== '' || ranges.length > 0 || links.length > 0);
+      .filter(hasContent);
   });
 }
 
@@ -55,6 +60,11 @@ function parseLine(markup: string): Pick<NavesEntry, 'label' | 'ranges' | 'links
     .filter((target) => label.includes(target));
   if (seeAlsoTarget) links.push(trimPunctuation(seeAlsoTarget.replace(/\b(above|below)\b.*/, '')));
   return { label, ranges, links };
+}
+
+function hasContent({ isNested, label, ranges, links }: NavesEntry): boolean {
+  if (ranges.length > 0 || links.length > 0) return true;
+  return label !== '' && !(isNested && DIRECTION_LINE_PATTERN.test(label));
 }
 
 function convertToPlainText(markup: string): string {

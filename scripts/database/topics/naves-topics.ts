@@ -25,7 +25,7 @@ function createTopic(heading: string, entries: readonly NavesEntry[]): SourceTop
   };
   return {
     title: heading,
-    description: definitions.map(({ title }) => title.replace(/^\((.*)\)$/, '$1')).join('. ') || null,
+    description: definitions.map(({ title }) => title).join('. ') || null,
     isTheme: false,
     subtopics: [
       ...subtopics.map((subtopic) => ({ ...subtopic, title: subtopic.title || UNLABELLED_SUBTOPIC_TITLE })),
@@ -45,7 +45,7 @@ function groupSubtopics(heading: string, entries: readonly NavesEntry[]): Source
   return subtopics;
 }
 
-/** A definition is a label with nothing under it, such as "(Daughter of Saul)". */
+/** A definition is a label with nothing under it, such as "Daughter of Saul". */
 function isDefinition(subtopic: SourceSubtopic): boolean {
   return subtopic.entries.length === 1 && !hasPassages(subtopic) && listLinks(subtopic).length === 0;
 }

@@ -40,7 +40,7 @@ export function createThemeTopic(theme: ThemeDefinition, { navesTopics, verseIds
     isTheme: true,
     subtopics: [
       createThemeSubtopic('Key passages', { ranges: keyRanges }),
-      createThemeSubtopic('More passages', { ranges: closestRanges }),
+      createThemeSubtopic('Closely related passages', { ranges: closestRanges }),
       ...navesSubtopics,
       createThemeSubtopic(SEE_ALSO_TITLE, { links }),
     ],

@@ -11,11 +11,14 @@ const MIN_NAMED_SUBTOPIC_PASSAGE_COUNT = 3;
 /** Names that see-also links or queries use for a Nave's heading that is worded differently. */
 const HEADING_SYNONYMS = new Map([
   ['Adjudication at law', ['adjudication']],
+  ['Animals', ['pets']],
   ['Ark', ['Noah’s ark', 'ark of the covenant']],
   ['Backsliders', ['backsliding']],
   ['Barrenness', ['infertility']],
+  ['Betrayal', ['betrayed']],
   ['Depravity of man', ['depravity']],
   ['False teachers', ['false prophets']],
+  ['Fear of God', ['fear of the Lord', 'fearing God']],
   ['Hatred', ['hate']],
   ['Jesus, the Christ', ['Jesus Christ']],
   ['John', ['John the Baptist']],
@@ -24,8 +27,10 @@ const HEADING_SYNONYMS = new Map([
   ['Man', ['men']],
   ['Meteorology and celestial phenomena', ['meteorology']],
   ['Perjury', ['false witness']],
+  ['Tattooing', ['tattoos']],
   ['Theft and thieves', ['stealing']],
   ['Tongues (the gift)', ['speaking in tongues']],
+  ['Wife', ['wives']],
 ]);
 
 /** Indexes titles, then their variants, then subtopic titles. Of two topics with one name, the larger keeps it. */
@@ -45,7 +50,10 @@ export function indexTopicNames(topics: readonly SourceTopic[]): NameIndex {
     for (const variant of listTitleVariants(topic.title)) addName(variant, topic);
   }
   for (const topic of topicsBySize) {
-    for (const subtopic of listNamedSubtopics(topic)) addName(subtopic.title, topic, subtopic);
+    for (const subtopic of listNamedSubtopics(topic)) {
+      addName(subtopic.title, topic, subtopic);
+      addName(convertToPossessive(subtopic.title), topic, subtopic);
+    }
   }
   return index;
 }
@@ -80,6 +88,11 @@ function listTitleVariants(title: string): string[] {
     title.replace(/ and \w+$/, ''), // "Theft" for "Theft and thieves"
     ...(HEADING_SYNONYMS.get(title) ?? []),
   ];
+}
+
+/** Converts "Goodness of God" to "God’s Goodness". */
+function convertToPossessive(title: string): string {
+  return title.replace(/^(\w+) of God$/, 'God’s $1');
 }
 
 function listNamedSubtopics(topic: SourceTopic): SourceSubtopic[] {

@@ -119,8 +119,9 @@ function insertItems(connection: BetterSqlite3.Database, records: TopicRecords):
 
 function insertAliases(connection: BetterSqlite3.Database, records: TopicRecords, aliases: NameIndex): void {
   const insertAlias = connection.prepare('INSERT INTO topic_aliases VALUES (?, ?, ?, ?)');
-  for (const [key, target] of aliases)
+  for (const [key, target] of aliases) {
     insertAlias.run(key, formatTargetTitle(target), ...getTargetIds(records, target));
+  }
 }
 
 function getTargetIds(

@@ -8,19 +8,22 @@ const MAX_QUERY_WORD_COUNT = 14;
 /** Words that can precede a topic name: "what does the Bible say about", "how to deal with", "I feel". */
 const LEADING_STOP_WORDS = new Set(
   splitWords(`
-    a about am an are be being best bible biblical can concerning cope coping deal dealing did do does feel feeling
-    find finding for get god handle handling have having help how i im in is jesus me more my need of on overcome
-    overcoming passage passages quotes regarding said say says scripture scriptures should show so some stop teach
-    teaches the to topic verse verses very was we what whats when who with you your youre`),
+    a about allow am an are be being best bible biblical can concerning control controlling cope coping deal dealing
+    did do does facing feel feeling find finding for get getting god going handle handling have having help how i im
+    in is jesus me more my need of on over overcome overcoming passage passages prayer prayers psalm psalms quotes
+    regarding said say says scripture scriptures should show so some someone stop struggling teach teaches the
+    through to topic verse verses very was we what whats when who why with you your youre`),
 );
 
-/** Words that can follow a topic name: "Bible verses", "in the Bible". */
+/** Words that can follow a topic name: "Bible verses", "in the Bible", "yourself". */
 const TRAILING_STOP_WORDS = new Set(
-  splitWords('according bible from in passage passages quotes scripture scriptures the to verse verses'),
+  splitWords(`
+    according bible from in issues myself others passage passages problems quotes scripture scriptures someone the to
+    verse verses yourself`),
 );
 
-/** In "sadness and depression" or "worrying about the future", the words before one of these can name the topic. */
-const CONNECTIVES = new Set(['about', 'and', 'or']);
+/** In "sadness and depression" or "hope for the future", the words before one of these can name the topic. */
+const CONNECTIVES = new Set(['about', 'after', 'and', 'during', 'for', 'in', 'or', 'over', 'through']);
 const MAX_WORD_COUNT_AFTER_CONNECTIVE = 2;
 
 /** Reduces a name to lowercase letters and digits, so "Self-control" and "self control" have the same key. */

@@ -34,7 +34,7 @@ describe('getTopic', () => {
 
     expect(topic?.subtopics.slice(0, 3)).toMatchObject([
       { title: 'Key passages', navesHeading: null },
-      { title: 'More passages', navesHeading: null },
+      { title: 'Closely related passages', navesHeading: null },
       { title: 'Remedy for care', navesHeading: 'Care' },
     ]);
   });

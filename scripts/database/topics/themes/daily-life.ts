@@ -44,7 +44,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
     title: 'Work',
     aliases: `
       working, hard work, working hard, work ethic, career, employment, jobs, workplace, labor, diligence, diligent,
-      business`,
+      business, new job`,
     keyPassages: `
       Col 3:23-24; Prov 16:3; Prov 14:23; 2Thess 3:10-12; Gen 2:15; Eccl 9:10; Prov 12:11; Prov 13:4; 1Cor 15:58;
       Prov 12:24; 1Cor 10:31; Col 3:17; Ps 90:17; Prov 22:29; Eph 4:28; Prov 6:6-8; Prov 10:4; 1Tim 5:8;
@@ -74,7 +74,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
     title: 'Guidance',
     aliases: `
       guide, direction, decisions, decision making, making decisions, choices, God’s will, will of God,
-      God’s guidance, confusion, confused`,
+      God’s guidance, confusion, confused, lost, stuck`,
     keyPassages: `
       Prov 3:5-6; Ps 32:8; Jas 1:5-6; Ps 119:105; Isa 30:21; John 16:13; Ps 25:4-5; Prov 16:9; Rom 12:2; Jer 29:11;
       Isa 58:11; Prov 11:14; Ps 37:23-24; Phil 4:6-7; Prov 15:22; Matt 7:7-8; Jer 33:3; Ps 25:9; John 14:26;
@@ -96,7 +96,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
     title: 'Identity',
     aliases: `
       identity in Christ, who I am in Christ, self-worth, worth, self-esteem, self-image, self-love, insecurity,
-      insecure, worthless, child of God, image of God`,
+      insecure, worthless, child of God, image of God, not good enough, unworthy, useless`,
     keyPassages: `
       2Cor 5:17; Ps 139:13-16; 1Pet 2:9; Gen 1:27; Eph 2:10; Gal 2:20; John 1:12; 1John 3:1-2; Jer 1:5; Luke 12:6-7;
       1Sam 16:7; Rom 5:8; Jer 29:11; Eph 1:4-5; Col 3:1-3; Gal 3:26-28; Rom 8:14-17; Isa 43:1; Isa 43:4;
@@ -105,7 +105,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Beauty',
-    aliases: 'beautiful, inner beauty, appearance, body image, modesty, modest',
+    aliases: 'beautiful, inner beauty, appearance, body image, modesty, modest, ugly, feeling fat',
     keyPassages: `
       1Pet 3:3-4; Prov 31:30; 1Sam 16:7; Ps 139:13-14; Song 4:7; Eccl 3:11; 1Tim 2:9-10; Gen 1:27; Eph 2:10;
       2Cor 4:16; Ps 27:4; Prov 31:25-26; Isa 40:8; Isa 52:7; Matt 6:28-29; Ps 34:5; 1Cor 6:19-20; Isa 61:3; Isa 62:3`,
@@ -202,9 +202,7 @@ export const DAILY_LIFE_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Aging',
-    aliases: `
-      ageing, old age, growing old, getting older, elderly, seniors, grandparents, grandchildren, retirement,
-      birthday`,
+    aliases: 'ageing, old age, growing old, getting older, elderly, seniors, grandparents, grandchildren, retirement',
     keyPassages: `
       Isa 46:4; Prov 16:31; Ps 92:12-15; 2Cor 4:16; Job 12:12; Ps 71:18; Lev 19:32; Ps 71:9; Ps 90:10-12; Prov 20:29;
       Prov 17:6; Titus 2:2-5; Ps 91:16; 1Tim 5:1-4; Ps 37:25; Prov 23:22; Eccl 12:1; Ps 73:26; Ruth 4:15; Deut 34:7;

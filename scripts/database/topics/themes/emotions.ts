@@ -17,7 +17,7 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
     title: 'Fear',
     aliases: `
       afraid, fearful, fears, scared, frightened, terrified, fear not, do not fear, do not be afraid,
-      don’t be afraid, be not afraid, fearless, phobia`,
+      don’t be afraid, be not afraid, fearless, phobia, fear of failure, fear of the unknown, fear of the future`,
     keyPassages: `
       Isa 41:10; 2Tim 1:7; 1John 4:18; Ps 34:4; Josh 1:9; Ps 23:4; Ps 27:1; Ps 56:3-4; Phil 4:6-7; Deut 31:6;
       Prov 29:25; John 14:27; Isa 43:1-2; Ps 118:6; Rom 8:15; Matt 10:28-31; Isa 41:13; Ps 46:1-3; Deut 31:8;
@@ -29,7 +29,7 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
     aliases: `
       depressed, despair, despairing, hopeless, hopelessness, sad, sadness, unhappy, downcast, feeling down,
       melancholy, suicidal, suicidal thoughts, mental health, mental illness, depression and anxiety,
-      anxiety and depression`,
+      anxiety and depression, suicide, self-harm, feeling empty, feeling numb, feeling blue, feeling low`,
     keyPassages: `
       Ps 34:17-18; Matt 11:28-30; Isa 41:10; 1Pet 5:6-7; Deut 31:8; Ps 42:11; Jer 29:11; Ps 40:1-3; John 16:33;
       Ps 30:5; Phil 4:6-8; Ps 3:3; Ps 23:4; Prov 12:25; 2Cor 1:3-4; Rom 8:38-39; Ps 143:7-8; Ps 9:9; Isa 40:31;
@@ -42,7 +42,9 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Loneliness',
-    aliases: 'lonely, alone, lonesome, isolated, isolation, abandoned, abandonment, left out, never alone, not alone',
+    aliases: `
+      lonely, alone, lonesome, isolated, isolation, abandoned, abandonment, left out, never alone, not alone,
+      God is with me, God is with you, feeling forgotten`,
     keyPassages: `
       Deut 31:6; Isa 41:10; Ps 27:10; Matt 28:20; Ps 25:16; Heb 13:5; Ps 68:5-6; Ps 23:4; John 14:16-18; Gen 2:18;
       Josh 1:9; Rom 8:38-39; 1Pet 5:7; Ps 147:3; 1Sam 12:22; Ps 139:7-10; Deut 31:8; Ps 34:18; Prov 18:24; Josh 1:5;
@@ -58,7 +60,8 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
     aliases: `
       grieve, grieved, grieving, mourn, mourning, loss, sorrow, sorrowful, bereavement, bereaved,
       loss of a loved one, losing a loved one, death of a loved one, grief and loss, funeral, sympathy, condolences,
-      miscarriage`,
+      miscarriage, death of a parent, death of a child, death of a friend, losing a parent, losing a child,
+      loss of a parent, loss of a child, losing someone`,
     keyPassages: `
       Rev 21:4; Ps 34:18; Matt 5:4; Ps 147:3; 1Thess 4:13-18; 2Cor 1:3-4; John 11:25-26; Ps 73:26; John 14:1-3;
       John 16:22; Ps 23:4; Matt 11:28-30; Isa 41:10; Isa 53:3-4; Ps 30:5; Rom 8:18; Eccl 3:1-4; Lam 3:31-33;
@@ -96,7 +99,7 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Comfort',
-    aliases: 'comforted, comforting, consolation, console, solace, God’s comfort',
+    aliases: 'comforted, comforting, consolation, console, solace, God’s comfort, trauma, abuse, abused',
     keyPassages: `
       2Cor 1:3-5; Ps 23:4; Matt 11:28-30; Matt 5:4; Ps 119:76; Ps 119:50; Isa 41:10; Ps 34:18; John 14:26-27;
       Rev 21:4; Ps 147:3; Isa 49:13; John 16:33; Ps 46:1; Isa 66:13; 2Thess 2:16-17; Deut 31:8; Ps 9:9; Ps 94:19;
@@ -106,7 +109,8 @@ export const EMOTIONS_THEMES: readonly ThemeDefinition[] = [
   {
     title: 'Heartbreak',
     aliases: `
-      heartbroken, broken heart, brokenhearted, brokenness, heartache, breakup, hurt, hurting, rejection, rejected`,
+      heartbroken, broken heart, brokenhearted, brokenness, heartache, breakup, hurt, hurting, rejection, rejected,
+      feeling broken`,
     keyPassages: `
       Ps 34:18; Ps 147:3; Ps 73:26; Rev 21:4; Isa 41:10; Matt 11:28-30; John 14:27; 2Cor 12:9; Prov 3:5-6; Jer 29:11;
       Rom 8:28; 1Pet 5:7; Ps 55:22; Isa 61:1; Ps 51:17; Ps 27:10; John 15:18; Isa 53:3; 1Pet 2:4; Ps 94:14;

@@ -41,7 +41,7 @@ export const HARDSHIP_THEMES: readonly ThemeDefinition[] = [
       Ps 23:4; Phil 4:6-7; Eph 4:29; 1Cor 15:58; Ps 55:22; Heb 3:13; Ps 34:4`,
     navesEntries: [
       'Afflictions and adversities > Consolation in afflictions and adversities',
-      'Righteous > Promises to, expressed or implied',
+      'Righteous > Promises to the righteous, expressed or implied',
     ],
   },
   {
@@ -99,7 +99,9 @@ export const HARDSHIP_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Rest',
-    aliases: 'resting, tired, weary, weariness, exhausted, exhaustion, burnout, fatigue, sleep, insomnia, busyness',
+    aliases: `
+      resting, tired, weary, weariness, exhausted, exhaustion, burnout, fatigue, sleep, insomnia, busyness,
+      can’t sleep`,
     keyPassages: `
       Matt 11:28-30; Exod 33:14; Ps 4:8; Ps 127:2; Mark 6:31; Heb 4:9-11; Ps 23:1-3; Gen 2:2-3; Ps 37:7;
       Exod 20:8-10; Ps 46:10; Isa 40:28-31; Prov 3:24; Ps 62:1-2; Jer 6:16; Isa 30:15; Ps 3:5; Jer 31:25; Ps 116:7;
@@ -117,7 +119,7 @@ export const HARDSHIP_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Failure',
-    aliases: 'fail, failed, failing, mistakes, making mistakes, setbacks, second chances',
+    aliases: 'fail, failed, failing, mistakes, making mistakes, setbacks, second chances, defeated',
     keyPassages: `
       Prov 24:16; 2Cor 12:9-10; Ps 37:23-24; Phil 4:13; Ps 73:26; Phil 3:13-14; Mic 7:8; Ps 145:14; Lam 3:22-23;
       1John 1:9; Rom 8:28; Jer 8:4; Rom 5:3-5; Ps 40:2-3; 2Cor 4:8-9; Rom 3:23; Rom 8:1; Jas 3:2; Luke 22:31-32;

@@ -16,12 +16,12 @@ export const RELATIONSHIPS_THEMES: readonly ThemeDefinition[] = [
     title: 'God’s love',
     aliases: `
       love of God, God is love, God loves you, God loves me, God loves us, God’s love for us, unconditional love,
-      steadfast love, Jesus loves me, Jesus loves you`,
+      steadfast love, Jesus loves me, Jesus loves you, unloved`,
     keyPassages: `
       John 3:16; Rom 5:8; Rom 8:37-39; 1John 4:7-11; 1John 3:1; Zeph 3:17; Eph 2:4-5; Jer 31:3; 1John 4:16;
       1John 4:18-19; Ps 86:15; Gal 2:20; Ps 136:26; John 15:13; Isa 54:10; Eph 3:17-19; Deut 7:9; Rom 5:5; Ps 36:7;
       Ps 103:11; John 15:9; Lam 3:22-23; 1Pet 5:6-7; Isa 49:15-16`,
-    navesEntries: ['God > Love of God', 'God > Love of, exemplified', 'Jesus, the Christ > Love of Jesus'],
+    navesEntries: ['God > Love of God', 'God > Love of God, exemplified', 'Jesus, the Christ > Love of Jesus'],
   },
   {
     title: 'Forgiveness',
@@ -74,7 +74,7 @@ export const RELATIONSHIPS_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Children',
-    aliases: 'child, baby, babies, pregnancy, pregnant, unborn, childbirth, newborn',
+    aliases: 'child, baby, babies, pregnancy, pregnant, unborn, childbirth, newborn, new baby',
     keyPassages: `
       Ps 127:3-5; Prov 22:6; Matt 19:13-14; Eph 6:1-4; Mark 10:13-16; Ps 139:13-16; Matt 18:2-6; Jer 1:5;
       Col 3:20-21; 3John 1:4; Matt 18:10; Prov 17:6; Isa 54:13; Deut 6:6-7; Exod 20:12; 1Sam 1:27-28; Mark 9:36-37;

@@ -118,7 +118,7 @@ export const SPIRITUAL_LIFE_THEMES: readonly ThemeDefinition[] = [
   },
   {
     title: 'Blessings',
-    aliases: 'blessing, blessed, bless, God’s blessings, favor, God’s favor, abundance',
+    aliases: 'blessing, blessed, bless, God’s blessings, favor, God’s favor, abundance, birthday',
     keyPassages: `
       Num 6:24-26; Jas 1:17; Phil 4:19; 2Cor 9:8; Eph 1:3; Deut 28:1-6; Luke 6:38; Mal 3:10; Jer 17:7-8; Matt 5:3-12;
       Prov 10:22; John 1:16; Ps 1:1-3; 3John 1:2; Gen 12:2-3; Ps 34:8; Jer 29:11; Ps 5:12; Ps 84:11; Exod 23:25;
@@ -134,6 +134,10 @@ export const SPIRITUAL_LIFE_THEMES: readonly ThemeDefinition[] = [
       2Cor 1:20; Lam 3:22-23; 2Pet 1:4; Jer 29:11; Num 23:19; Heb 10:23; Deut 7:9; Isa 41:10; Josh 23:14; 2Tim 2:13;
       Rom 8:28; Phil 4:19; 1Cor 10:13; 2Thess 3:3; 1John 1:9; 1Cor 1:9; 2Pet 3:9; Josh 21:45; Isa 40:29-31;
       Matt 11:28-29; Deut 31:8; Ps 36:5; Rom 4:20-21; 1Thess 5:24; Luke 16:10`,
-    navesEntries: ['God > Faithfulness of God', 'Righteous > Promises to, expressed or implied', 'Faithfulness'],
+    navesEntries: [
+      'God > Faithfulness of God',
+      'Righteous > Promises to the righteous, expressed or implied',
+      'Faithfulness',
+    ],
   },
 ];
