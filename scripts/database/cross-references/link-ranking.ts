@@ -15,6 +15,9 @@ const CITATION_WEIGHT = 0.5;
 /** The citation count at which the citation signal reaches 1. */
 const MAX_CITATION_COUNT = 60;
 
+/** A verse this close to the source is already on screen in the Reader, so it ranks last. */
+const MAX_NEARBY_VERSE_DISTANCE = 2;
+
 /** Returns the verses that `sourceVerseId` cites, strongest link first. Ties keep canonical order. */
 export function rankLinkedVerses(input: RankingInput, sourceVerseId: number): number[] {
   return [...(input.graph.outgoingLinks.get(sourceVerseId) ?? [])]
@@ -24,6 +27,7 @@ export function rankLinkedVerses(input: RankingInput, sourceVerseId: number): nu
 }
 
 function scoreLink({ graph, termVectors }: RankingInput, sourceVerseId: number, targetVerseId: number): number {
+  if (Math.abs(targetVerseId - sourceVerseId) <= MAX_NEARBY_VERSE_DISTANCE) return -1;
   const sourceLinks = graph.outgoingLinks.get(sourceVerseId) ?? new Set();
   const targetLinks = graph.outgoingLinks.get(targetVerseId) ?? new Set();
   const sourceVector = termVectors.get(sourceVerseId) ?? new Map();
