@@ -86,6 +86,12 @@ describe('daily verse screen', () => {
     expect(screen.getByText('In the beginning God created the heavens and the earth.')).toBeOnTheScreen();
   });
 
+  it('shows the year of a date in another year', async () => {
+    await renderApp({ initialUrl: '/today?date=2026-09-30' });
+
+    expect(screen.getByText('September 30, 2026')).toBeOnTheScreen();
+  });
+
   it('offers the journal entry on the current date', async () => {
     await renderApp({ initialUrl: '/today?date=2027-01-09' });
 

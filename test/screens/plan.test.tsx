@@ -160,10 +160,18 @@ describe('plan passage in the Reader', () => {
     expect((await getPlanProgress(database)).donePassages).toEqual([]);
   });
 
-  it('opens the next unread passage', async () => {
-    await renderWithProgress(PSALM_23_PASSAGE_PATH, DAY_9_PASSAGES.slice(0, 1));
+  it('opens the next passage', async () => {
+    await renderApp({ initialUrl: '/read/9/16?verse=1&endVerse=13&planDay=9&passageIndex=0' });
 
     await pressButton('Next: 1 Samuel 17');
+
+    expect(screen).toHavePathnameWithParams('/read/9/17?planDay=9&passageIndex=1');
+  });
+
+  it('opens an earlier unread passage from the last one', async () => {
+    await renderWithProgress(PSALM_23_PASSAGE_PATH, DAY_9_PASSAGES.slice(0, 1));
+
+    await pressButton('Still to read: 1 Samuel 17');
 
     expect(screen).toHavePathnameWithParams('/read/9/17?planDay=9&passageIndex=1');
   });

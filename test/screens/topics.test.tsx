@@ -3,6 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
+it.each([
+  ['Hope', '/topics/hope'],
+  ['All topics', '/topics'],
+])('opens %s from "Explore a theme" on the Study tab', async (buttonName, expectedPath) => {
+  await renderApp();
+
+  await pressButton(buttonName);
+
+  expect(screen).toHavePathname(expectedPath);
+});
+
 describe('topic list', () => {
   it('opens a theme', async () => {
     await renderApp({ initialUrl: '/topics' });

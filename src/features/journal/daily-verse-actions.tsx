@@ -14,13 +14,18 @@ import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { COLORS, MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useNarrowLayout } from '../../ui/use-narrow-layout';
 import { useSpeechPlayback } from '../speech';
+
+/** The row width at which "Read in context" fits on one line. */
+const MIN_FULL_LABEL_ROW_WIDTH = 280;
 
 export function DailyVerseActions({ verse }: { verse: Verse }): ReactElement {
   const playback = useSpeechPlayback([verse]);
   const { data: favoriteVerseIds = [] } = useFavoriteVerseIds(getSingleVerseRange(verse.id));
   const { mutate: addFavorites } = useAddFavorites();
   const { mutate: removeFavorites } = useRemoveFavorites();
+  const { isNarrow, onLayout } = useNarrowLayout(MIN_FULL_LABEL_ROW_WIDTH);
   const isPlaying = playback.status === 'playing';
   const isFavorite = favoriteVerseIds.includes(verse.id);
 
@@ -36,7 +41,7 @@ export function DailyVerseActions({ verse }: { verse: Verse }): ReactElement {
 
   const iconButtonProps = { color: 'onAccent', iconSize: 20, style: styles.iconButton } as const;
   return (
-    <View style={styles.row}>
+    <View onLayout={onLayout} style={styles.row}>
       <IconButton
         {...iconButtonProps}
         icon={isPlaying ? Square : Play}
@@ -55,11 +60,15 @@ export function DailyVerseActions({ verse }: { verse: Verse }): ReactElement {
         {...iconButtonProps}
         icon={Share}
         label="Share verse"
-        onPress={() => router.push(buildStudyCardPath([verse.id], BUNDLED_TRANSLATION_ID))}
+        onPress={() => router.navigate(buildStudyCardPath([verse.id], BUNDLED_TRANSLATION_ID))}
       />
-      <Touchable onPress={() => router.push(buildVersePath(verse.id))} style={styles.contextButton}>
+      <Touchable
+        aria-label="Read in context"
+        onPress={() => router.navigate(buildVersePath(verse.id))}
+        style={styles.contextButton}
+      >
         <AppText variant="reference" color="text" maxFontSizeMultiplier={1.2} style={styles.contextLabel}>
-          Read in context
+          {isNarrow ? 'In context' : 'Read in context'}
         </AppText>
       </Touchable>
     </View>
@@ -75,7 +84,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginLeft: 'auto',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.light.surface,
   },

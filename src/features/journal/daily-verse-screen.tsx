@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { z } from 'zod';
 
 import { DailyVerseCard } from './daily-verse-card';
 import { RecentDailyVerses } from './recent-daily-verses';
-import { formatWeekdayDate } from '../../domain/local-date';
+import { formatFullDate, formatWeekdayDate, parseLocalDate } from '../../domain/local-date';
 import { useCurrentDate } from '../../services/use-current-date';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
@@ -22,9 +23,10 @@ export function DailyVerseScreen(): ReactElement {
   if (!parameters.success) return <NotFoundScreen />;
 
   const date = parameters.data.date ?? currentDate;
+  const isCurrentYear = isSameYear(parseLocalDate(date), parseLocalDate(currentDate));
   return (
     <Screen>
-      <ScreenHeader title={formatWeekdayDate(date)} />
+      <ScreenHeader title={isCurrentYear ? formatWeekdayDate(date) : formatFullDate(parseLocalDate(date))} />
       <ScreenScrollView>
         <View style={styles.sections}>
           <DailyVerseCard date={date} />

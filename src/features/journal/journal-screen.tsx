@@ -19,7 +19,7 @@ export function JournalScreen(): ReactElement {
       <ScreenScrollView>
         <ScreenTitle isTabRoot overline={formatWeekdayDate(currentDate)} title="Journal" />
         <View style={styles.sections}>
-          <DailyVerseCard date={currentDate} onTextPress={() => router.push('/today')} />
+          <DailyVerseCard date={currentDate} onTextPress={() => router.navigate('/today')} />
           <TodayEntryRow />
           <PlanCard />
           <JournalTiles />

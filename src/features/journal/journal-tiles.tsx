@@ -7,10 +7,10 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnotationCount } from '../../data/annotations/annotation-queries';
 import { useFavoriteCount } from '../../data/favorites/favorite-queries';
 import { useOpenedChapterCount } from '../../data/history/history-queries';
 import { useLessonCount } from '../../data/lessons/lesson-queries';
-import { useNoteCount } from '../../data/notes/note-queries';
 import { formatCount } from '../../domain/count-format';
 import { AppText } from '../../ui/app-text';
 import { TouchableCard } from '../../ui/card';
@@ -22,13 +22,13 @@ const MIN_TILE_WIDTH = 152;
 export function JournalTiles(): ReactElement {
   const { data: chapterCount } = useOpenedChapterCount();
   const { data: favoriteCount } = useFavoriteCount();
-  const { data: noteCount } = useNoteCount();
+  const { data: annotationCount } = useAnnotationCount();
   const { data: lessonCount } = useLessonCount();
   return (
     <View style={styles.grid}>
       <JournalTile icon={Footprints} title="My Journey" path="/history" count={chapterCount} countNoun="chapter" />
       <JournalTile icon={Heart} title="Saved Verses" path="/saved" count={favoriteCount} countNoun="verse" />
-      <JournalTile icon={StickyNote} title="Notes" path="/notes" count={noteCount} countNoun="note" />
+      <JournalTile icon={StickyNote} title="Notes" path="/notes" count={annotationCount} countNoun="item" />
       <JournalTile icon={ListOrdered} title="Lessons" path="/lessons" count={lessonCount} countNoun="lesson" />
     </View>
   );
@@ -46,7 +46,10 @@ interface JournalTileProps {
 function JournalTile({ icon, title, path, count, countNoun }: JournalTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <TouchableCard onPress={() => router.push(path)} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+    <TouchableCard
+      onPress={() => router.navigate(path)}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
       <IconBadge icon={icon} />
       <View style={styles.labels}>
         <AppText variant="reference" color="text">

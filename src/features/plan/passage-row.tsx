@@ -32,7 +32,7 @@ export function PassageRow({ passageKey, isDone }: PassageRowProps): ReactElemen
       <ListRow
         title={reference}
         isFlush
-        onPress={() => router.push(buildPassagePath(passageKey))}
+        onPress={() => router.navigate(buildPassagePath(passageKey))}
         style={styles.link}
       />
     </View>

@@ -21,7 +21,10 @@ export function PlanCard(): ReactElement {
   const currentDay = findCurrentDay(progress);
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => router.push(buildPlanDayPath(currentDay?.day ?? PLAN_DAYS.length))} style={styles.link}>
+      <Touchable
+        onPress={() => router.navigate(buildPlanDayPath(currentDay?.day ?? PLAN_DAYS.length))}
+        style={styles.link}
+      >
         <View style={styles.row}>
           <View style={styles.titles}>
             <AppText variant="sectionLabel">30-day plan</AppText>

@@ -26,7 +26,7 @@ export function PlanDayAction({ planDay, progress, onDaySelect }: PlanDayActionP
     return (
       <Button
         label={`Read ${formatPassageReference(unreadPassage)}`}
-        onPress={() => router.push(buildPassagePath(unreadPassage))}
+        onPress={() => router.navigate(buildPassagePath(unreadPassage))}
       />
     );
   }

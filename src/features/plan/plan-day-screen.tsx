@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -8,7 +7,7 @@ import { DayGrid } from './day-grid';
 import { PassageRow } from './passage-row';
 import { PlanDayAction } from './plan-day-action';
 import { usePlanProgress } from '../../data/plan/plan-queries';
-import { parseLocalDate } from '../../domain/local-date';
+import { formatFullDate, parseLocalDate } from '../../domain/local-date';
 import { findPlanDay, listPassageKeys } from '../../domain/plan/plan-passage';
 import { formatPlanProgress, isDayComplete, isPassageDone } from '../../domain/plan/plan-progress';
 import { AppText } from '../../ui/app-text';
@@ -59,7 +58,7 @@ export function PlanDayScreen(): ReactElement {
             <DayGrid progress={progress} selectedDay={planDay.day} onDaySelect={selectDay} />
             {progress.startDate !== null && (
               <AppText variant="caption" style={styles.startDate}>
-                {`Started ${format(parseLocalDate(progress.startDate), 'MMMM d, yyyy')}`}
+                {`Started ${formatFullDate(parseLocalDate(progress.startDate))}`}
               </AppText>
             )}
           </>

@@ -47,7 +47,7 @@ export function PlanPassageFooter({ planDay: day, passageIndex }: PlanPassageFoo
       {nextPassage && (
         <Button
           variant={isDone ? 'primary' : 'secondary'}
-          label={`Next: ${formatPassageReference(nextPassage)}`}
+          label={`${nextPassage.passageIndex > passageIndex ? 'Next' : 'Still to read'}: ${formatPassageReference(nextPassage)}`}
           onPress={() => router.replace(buildPassagePath(nextPassage))}
         />
       )}

@@ -24,6 +24,9 @@ import { SectionHeader } from '../../ui/section-header';
 import { VerseSpans } from '../../ui/verse-spans';
 import { PassageRow } from '../topics';
 
+/** Keeps the first related passage in view under a long verse. */
+const MAX_SOURCE_LINE_COUNT = 7;
+
 export function RelatedVersesScreen(): ReactElement {
   const { data: verseId } = verseIdParameterSchema.safeParse(useLocalSearchParams().verseId);
   return verseId === undefined ? <NotFoundScreen /> : <RelatedVersesContent verseId={verseId} />;
@@ -70,7 +73,7 @@ function SourceVerseHeader({ verse, passageCount }: { verse: Verse; passageCount
         <AppText role="heading" variant="heading">
           {formatVerseReference(verse.id)}
         </AppText>
-        <AppText variant="verse">
+        <AppText variant="verse" numberOfLines={MAX_SOURCE_LINE_COUNT}>
           <VerseSpans verse={verse} />
         </AppText>
       </Card>

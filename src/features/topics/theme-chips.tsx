@@ -14,11 +14,11 @@ export function ThemeChips(): ReactElement {
     <View>
       <SectionHeader
         title="Explore a theme"
-        trailing={<TextButton label="All topics" onPress={() => router.push(TOPICS_PATH)} />}
+        trailing={<TextButton label="All topics" onPress={() => router.navigate(TOPICS_PATH)} />}
       />
       <View style={styles.chips}>
         {themes.map((theme) => (
-          <Chip key={theme.slug} label={theme.title} onPress={() => router.push(buildTopicPath(theme))} />
+          <Chip key={theme.slug} label={theme.title} onPress={() => router.navigate(buildTopicPath(theme))} />
         ))}
       </View>
     </View>

@@ -19,7 +19,7 @@ export function TopicCard({ query }: { query: string }): ReactElement | null {
         title={topic.title}
         titleVariant="button"
         subtitle={`Topic · ${formatCount(topic.passageCount, 'passage')}`}
-        onPress={() => router.push(buildTopicPath(topic))}
+        onPress={() => router.navigate(buildTopicPath(topic))}
       />
     </ListGroup>
   );

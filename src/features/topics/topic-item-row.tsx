@@ -55,6 +55,7 @@ function LinkRow({ link }: { link: TopicLink }): ReactElement {
         aria-label={`See ${link.title}`}
         icon={Compass}
         title={link.title}
+        // navigate() would replace this screen for a link to one of its own subtopics.
         onPress={() => router.push(buildTopicPath(link))}
       />
     </View>

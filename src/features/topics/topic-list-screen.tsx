@@ -69,7 +69,7 @@ function TopicRow({ topic }: { topic: TopicSummary }): ReactElement {
       title={topic.title}
       titleVariant="serifRow"
       subtitle={topic.passageCount === 0 ? 'See related topics' : formatCount(topic.passageCount, 'passage')}
-      onPress={() => router.push(buildTopicPath(topic))}
+      onPress={() => router.navigate(buildTopicPath(topic))}
     />
   );
 }

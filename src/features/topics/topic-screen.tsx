@@ -38,12 +38,13 @@ function TopicContent({ location }: { location: TopicLocation }): ReactElement {
   const [isTitleOffscreen, setIsTitleOffscreen] = useState(false);
   const contentPadding = useContentPadding();
 
-  if (topic === undefined)
+  if (topic === undefined) {
     return (
       <Screen>
         <ScreenHeader />
       </Screen>
     );
+  }
   const selectedSubtopic = topic?.subtopics.find(({ id }) => id === location.subtopicId);
   if (topic === null || (location.subtopicId !== null && !selectedSubtopic)) {
     return <NotFoundScreen message={NOT_FOUND_MESSAGE} />;
