@@ -11,13 +11,12 @@ import {
 import { parseOffsets, parseTextRanges } from '../../domain/verse-layout';
 import type { SqlExecutor } from '../../services/database';
 
-/** The select list of a `VerseRow`, for a statement that joins `verses` without an alias. */
-export const VERSE_COLUMNS = 'verses.id AS id, verses.text AS text, verses.italic_ranges AS italicRanges';
+const VERSE_COLUMNS = 'verses.id AS id, verses.text AS text, verses.italic_ranges AS italicRanges';
 
 const CHAPTER_VERSE_COLUMNS = `${VERSE_COLUMNS}, verse AS verseNumber, poetry_line_offsets AS poetryLineOffsets,
   starts_paragraph AS startsParagraph, heading`;
 
-export interface VerseRow {
+interface VerseRow {
   id: number;
   text: string;
   italicRanges: string | null;
@@ -28,10 +27,6 @@ interface ChapterVerseRow extends VerseRow {
   poetryLineOffsets: string | null;
   startsParagraph: 0 | 1;
   heading: string | null;
-}
-
-export function parseVerseRow({ id, text, italicRanges }: VerseRow): Verse {
-  return { id, text, italicRanges: parseTextRanges(italicRanges) };
 }
 
 /** Returns the bundled chapter, with an empty entry for each omitted verse. Rejects when the chapter does not exist. */
@@ -106,6 +101,10 @@ async function getPsalmTitle(executor: SqlExecutor, chapter: number): Promise<st
     chapter,
   ]);
   return row?.text ?? null;
+}
+
+function parseVerseRow({ id, text, italicRanges }: VerseRow): Verse {
+  return { id, text, italicRanges: parseTextRanges(italicRanges) };
 }
 
 function parseChapterVerseRow(row: ChapterVerseRow): ChapterVerse {

@@ -1,4 +1,4 @@
-export const MAX_TEASER_LENGTH = 80;
+const MAX_TEASER_LENGTH = 80;
 
 const ELLIPSIS = '…';
 const TRAILING_PUNCTUATION = /[\s,;:.—]+$/;
