@@ -4,7 +4,7 @@ import { afterEach, expect, it, jest } from '@jest/globals';
 
 import { File, listTestFiles, readTestFile, writeTestFile } from './support/node-file-system';
 import { createTestAsset } from './support/test-asset';
-import { installBibleFile } from '../../src/native/database/install-bible-file';
+import { deleteDamagedBibleFile, installBibleFile } from '../../src/native/database/install-bible-file';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/node-file-system'));
 
@@ -65,13 +65,21 @@ it.each([
   ['empty', ''],
   ['truncated', 'vers'],
   ['changed in one byte', 'versiom 1'],
-])('reinstalls a copy that is %s', async (_description, damagedContent) => {
+])('deletes a copy that is %s', async (_description, damagedContent) => {
   const fileName = await installBibleFile(createTestAsset('version 1'));
   writeTestFile(`document/SQLite/${fileName}`, damagedContent);
 
-  await installBibleFile(createTestAsset('version 1'));
+  deleteDamagedBibleFile(createTestAsset('version 1'));
 
-  expect(readTestFile(`document/SQLite/${fileName}`)).toBe('version 1');
+  expect(listTestFiles('document/SQLite')).toEqual([]);
+});
+
+it('does not delete an intact copy', async () => {
+  const fileName = await installBibleFile(createTestAsset('version 1'));
+
+  deleteDamagedBibleFile(createTestAsset('version 1'));
+
+  expect(listTestFiles('document/SQLite')).toEqual([fileName]);
 });
 
 it.each(['user.db', 'user.db-journal', 'archive/1/user.db'])('leaves %s unchanged', async (relativePath) => {

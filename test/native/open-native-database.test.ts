@@ -11,12 +11,19 @@ import { openNativeDatabase } from '../../src/native/database/open-native-databa
 jest.mock('expo-file-system', () => jest.requireActual('./support/node-file-system'));
 jest.mock('expo-sqlite', () => jest.requireActual('./support/node-sqlite'));
 
+const PAGE_BYTE_COUNT = 4_096;
+
 afterEach(closeConnections);
 
-function createBibleAsset(): Asset {
+function createBibleBytes(): Buffer {
   const connection = new BetterSqlite3(':memory:');
   connection.exec("CREATE TABLE verses (id, text); INSERT INTO verses VALUES (43011035, 'Jesus wept.')");
-  return createTestAsset(connection.serialize());
+  connection.exec("CREATE TABLE books (name); INSERT INTO books VALUES ('John')");
+  return connection.serialize();
+}
+
+function createBibleAsset(): Asset {
+  return createTestAsset(createBibleBytes());
 }
 
 it('opens user.db on a new connection that does not finalize FTS5 statements', async () => {
@@ -54,13 +61,29 @@ it('switches user.db from a write-ahead log to a rollback journal', async () => 
   expect(await database.selectRows('PRAGMA main.journal_mode')).toEqual([{ journal_mode: 'delete' }]);
 });
 
-it('opens without an error when the installed Bible file is damaged', async () => {
+it.each([
+  ['empty', ''],
+  ['truncated', createBibleBytes().subarray(0, -PAGE_BYTE_COUNT)],
+  ['not a database', 'damaged content'],
+])('opens without an error when the installed Bible file is %s', async (_description, damagedContent) => {
   const asset = createBibleAsset();
-  writeTestFile(`document/SQLite/bible-${asset.hash}.db`, 'damaged content');
+  writeTestFile(`document/SQLite/bible-${asset.hash}.db`, damagedContent);
 
   const database = await openNativeDatabase(asset);
 
   expect(await database.selectRows('SELECT text FROM verses')).toEqual([{ text: 'Jesus wept.' }]);
+});
+
+it('reinstalls the Bible file on the launch after a query reads a damaged page', async () => {
+  const asset = createBibleAsset();
+  const bytes = createBibleBytes();
+  writeTestFile(`document/SQLite/bible-${asset.hash}.db`, bytes.fill(0, bytes.length - PAGE_BYTE_COUNT));
+  const damagedDatabase = await openNativeDatabase(asset);
+  await expect(damagedDatabase.selectRows('SELECT name FROM books')).rejects.toMatchObject({ code: 'SQLITE_CORRUPT' });
+
+  const database = await openNativeDatabase(asset);
+
+  expect(await database.selectRows('SELECT name FROM books')).toEqual([{ name: 'John' }]);
 });
 
 it('rejects an unreadable user.db without changing it', async () => {

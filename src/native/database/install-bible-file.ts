@@ -5,16 +5,29 @@ import { ensureDirectory, getDatabaseDirectory } from '../storage-directories';
 
 const BIBLE_FILE_PREFIX = 'bible-';
 
+/** `bibleAsset.hash` is the MD5 of the bundled file, so it versions the copy. */
+function getInstalledFile(bibleAsset: Asset): File {
+  return new File(getDatabaseDirectory(), `${BIBLE_FILE_PREFIX}${bibleAsset.hash}.db`);
+}
+
 /**
- * Copies `bibleAsset` into the database directory unless an identical copy is there, and resolves to the copy's name.
- * `bibleAsset.hash` is the MD5 of the bundled file, so it both versions the copy and detects a damaged one.
+ * Deletes the installed copy when it differs from `bibleAsset`, and returns whether it did.
+ * Hashing reads the whole file synchronously, so call this only after SQLite has reported an error.
  */
+export function deleteDamagedBibleFile(bibleAsset: Asset): boolean {
+  const installedFile = getInstalledFile(bibleAsset);
+  const isDamaged = installedFile.exists && installedFile.md5 !== bibleAsset.hash;
+  if (isDamaged) installedFile.delete();
+  return isDamaged;
+}
+
+/** Copies `bibleAsset` into the database directory unless its version is there, and resolves to the copy's name. */
 export async function installBibleFile(bibleAsset: Asset): Promise<string> {
   const directory = ensureDirectory(getDatabaseDirectory());
-  const installedFile = new File(directory, `${BIBLE_FILE_PREFIX}${bibleAsset.hash}.db`);
-  if (installedFile.exists && installedFile.md5 === bibleAsset.hash) return installedFile.name;
+  const installedFile = getInstalledFile(bibleAsset);
+  if (installedFile.exists) return installedFile.name;
 
-  // Older, damaged and partial copies are deleted first, which frees the space for the new copy.
+  // Older and partial copies are deleted first, which frees the space for the new copy.
   for (const entry of directory.list()) {
     if (entry.name.startsWith(BIBLE_FILE_PREFIX)) entry.delete();
   }

@@ -1,14 +1,22 @@
 import type { Asset } from 'expo-asset';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { installBibleFile } from './install-bible-file';
+import { deleteDamagedBibleFile, installBibleFile } from './install-bible-file';
 import { createDatabase, type Database, type SqliteDriver } from '../../services/database';
 
 export const USER_DATABASE_FILE_NAME = 'user.db';
 
-function createDriver(connection: SQLiteDatabase): SqliteDriver {
+function createDriver(connection: SQLiteDatabase, bibleAsset: Asset): SqliteDriver {
   return {
-    selectRows: (sql, parameters = []) => connection.getAllAsync(sql, [...parameters]),
+    async selectRows(sql, parameters = []) {
+      try {
+        return await connection.getAllAsync(sql, [...parameters]);
+      } catch (error) {
+        // If the cause is a damaged page of the Bible file, the next launch installs a new copy.
+        deleteDamagedBibleFile(bibleAsset);
+        throw error;
+      }
+    },
     async executeStatement(sql, parameters = []) {
       const { changes } = await connection.runAsync(sql, [...parameters]);
       return { changedRowCount: changes };
@@ -20,9 +28,18 @@ function createDriver(connection: SQLiteDatabase): SqliteDriver {
 
 /**
  * Opens the user database with the Bible file attached.
- * The Bible file is verified first, so an SQLITE_NOTADB or SQLITE_CORRUPT rejection refers to the user database.
+ * A damaged Bible file is reinstalled, so an SQLITE_NOTADB or SQLITE_CORRUPT rejection refers to the user database.
  */
 export async function openNativeDatabase(bibleAsset: Asset): Promise<Database> {
+  try {
+    return await openConnection(bibleAsset);
+  } catch (error) {
+    if (!deleteDamagedBibleFile(bibleAsset)) throw error;
+    return openConnection(bibleAsset);
+  }
+}
+
+async function openConnection(bibleAsset: Asset): Promise<Database> {
   const bibleFileName = await installBibleFile(bibleAsset);
   const connection = await openDatabaseAsync(USER_DATABASE_FILE_NAME, {
     // By default, closing finalizes FTS5's internal statements, which FTS5 then finalizes again and crashes.
@@ -34,9 +51,11 @@ export async function openNativeDatabase(bibleAsset: Asset): Promise<Database> {
     // A write-ahead log would retain the text of deleted notes.
     await connection.execAsync('PRAGMA main.journal_mode = DELETE');
     await connection.runAsync('ATTACH DATABASE ? AS bible', [`${defaultDatabaseDirectory}/${bibleFileName}`]);
+    // An empty file attaches without an error.
+    await connection.execAsync('SELECT id FROM bible.verses LIMIT 1');
   } catch (error) {
     await connection.closeAsync();
     throw error;
   }
-  return createDatabase(createDriver(connection));
+  return createDatabase(createDriver(connection, bibleAsset));
 }
