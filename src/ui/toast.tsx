@@ -1,4 +1,15 @@
-import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,9 +30,11 @@ type ShowToast = (toast: Toast) => void;
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
 /** Clears the tab bar, a `BottomBar` and the Reader's toolbar. */
-const BOTTOM_OFFSET = 80;
+const RAISED_BOTTOM_OFFSET = 80;
+const BOTTOM_OFFSET = 16;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const BarCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Returns a stable function that shows a toast in place of the current one. */
 export function useShowToast(): ShowToast {
@@ -30,8 +43,21 @@ export function useShowToast(): ShowToast {
   return showToast;
 }
 
+/** Raises toasts above the calling bottom bar while its screen is focused. */
+export function useToastClearance(): void {
+  const setBarCount = useContext(BarCountContext);
+  if (!setBarCount) throw new Error('useToastClearance must be called inside ToastProvider');
+  useFocusEffect(
+    useCallback(() => {
+      setBarCount((count) => count + 1);
+      return () => setBarCount((count) => count - 1);
+    }, [setBarCount]),
+  );
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [barCount, setBarCount] = useState(0);
   useEffect(() => {
     if (!toast) return;
     const timeout = setTimeout(() => setToast(null), toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
@@ -40,13 +66,25 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext.Provider value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <BarCountContext.Provider value={setBarCount}>{children}</BarCountContext.Provider>
+      {toast && (
+        <ToastView
+          toast={toast}
+          bottomOffset={barCount > 0 ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext.Provider>
   );
 }
 
-function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+interface ToastViewProps {
+  toast: Toast;
+  bottomOffset: number;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast: { message, action }, bottomOffset, onDismiss }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -59,7 +97,7 @@ function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; on
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.nonInteractive]}
+      style={[styles.position, { bottom: insets.bottom + bottomOffset }, !action && styles.nonInteractive]}
     >
       <View style={styles.toast}>
         <AppText role="alert" variant="secondary" color="background" style={styles.message}>
