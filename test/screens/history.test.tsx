@@ -13,8 +13,9 @@ const ENTRIES = [
   { bookId: 43, chapter: 2, translationId: 'asv', openedAt: Date.parse('2027-01-09T09:00') },
 ];
 
-async function renderHistory(entries: typeof ENTRIES) {
+async function renderHistory(entries: typeof ENTRIES, { is24HourClock = false } = {}) {
   const services = await createTestServices();
+  services.is24HourClock.mockReturnValue(is24HourClock);
   for (const entry of entries) await upsertHistoryEntry(services.database, entry);
   return renderApp({ initialUrl: '/history', services });
 }
@@ -87,6 +88,12 @@ describe('My Journey', () => {
     await renderHistory(ENTRIES);
 
     expect(screen.getByText('11:30 PM · KJV')).toBeOnTheScreen();
+  });
+
+  it("follows the phone's 24-hour clock", async () => {
+    await renderHistory(ENTRIES, { is24HourClock: true });
+
+    expect(screen.getByText('23:30 · KJV')).toBeOnTheScreen();
   });
 
   it.each([/^Psalm 23, last opened/, '11:30 PM · KJV'])('opens the chapter from %s', async (buttonName) => {

@@ -2,8 +2,6 @@ import { findBook, getBook } from '../books';
 import { formatChapterBookName } from '../reference-format';
 import type { ChapterLocation } from '../verse-id';
 
-const MAX_UNABBREVIATED_NAME_LENGTH = 5;
-
 /** Returns null for Genesis 1. */
 export function getPreviousChapter({ bookId, chapter }: ChapterLocation): ChapterLocation | null {
   if (chapter > 1) return { bookId, chapter: chapter - 1 };
@@ -18,9 +16,9 @@ export function getNextChapter({ bookId, chapter }: ChapterLocation): ChapterLoc
   return nextBook ? { bookId: nextBook.id, chapter: 1 } : null;
 }
 
-/** Formats "Luke 24", or "1 Thess 4" for a long book name. */
-export function formatShortChapterReference({ bookId, chapter }: ChapterLocation): string {
+/** Formats "Luke 24", or "1 Thess 4" when the book's name is longer than `maxNameLength`. */
+export function formatShortChapterReference({ bookId, chapter }: ChapterLocation, maxNameLength: number): string {
   const name = formatChapterBookName(bookId);
   const abbreviation = getBook(bookId).abbrev.replace(/^(\d)/, '$1 ');
-  return `${name.length <= MAX_UNABBREVIATED_NAME_LENGTH ? name : abbreviation} ${chapter}`;
+  return `${name.length <= maxNameLength ? name : abbreviation} ${chapter}`;
 }

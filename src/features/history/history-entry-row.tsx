@@ -9,6 +9,7 @@ import { formatChapterReference } from '../../domain/reference-format';
 import { formatTimeOfDay } from '../../domain/reminder/reminder-time';
 import { buildChapterPath } from '../../domain/routes';
 import { formatTranslationLabel } from '../../domain/verse';
+import { useServices } from '../../services/services-context';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { createStylesHook } from '../../ui/theme';
@@ -22,7 +23,8 @@ interface HistoryEntryRowProps {
 /** The list is virtualized, so each row draws its own part of the card that surrounds a date's entries. */
 export function HistoryEntryRow({ entry, currentDate }: HistoryEntryRowProps): ReactElement {
   const styles = useStyles();
-  const openedTime = formatTimeOfDay(format(entry.openedAt, 'HH:mm'));
+  const { is24HourClock } = useServices();
+  const openedTime = formatTimeOfDay(format(entry.openedAt, 'HH:mm'), { is24HourClock: is24HourClock() });
   return (
     <View>
       {entry.isFirstOfDate && <SectionHeader title={formatRelativeDate(entry.openedAt, currentDate)} />}
@@ -30,7 +32,7 @@ export function HistoryEntryRow({ entry, currentDate }: HistoryEntryRowProps): R
         <ListRow
           title={formatChapterReference(entry)}
           subtitle={`${openedTime} · ${formatTranslationLabel(entry.translationId)}`}
-          onPress={() => router.push(buildChapterPath(entry))}
+          onPress={() => router.navigate(buildChapterPath(entry))}
         />
       </View>
     </View>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { OpenedChapter } from '../../domain/history';
 import { formatRelativeDate } from '../../domain/local-date';
+import { formatShortChapterReference } from '../../domain/reader/chapter-navigation';
 import { formatChapterReference } from '../../domain/reference-format';
 import { buildChapterPath } from '../../domain/routes';
 import { AppText } from '../../ui/app-text';
@@ -15,7 +16,12 @@ interface RecentChaptersProps {
   currentDate: string;
 }
 
+/** Holds a book name of `MAX_BOOK_NAME_LENGTH` characters at the default system text size. */
+const MIN_CARD_WIDTH = 132;
+const MAX_BOOK_NAME_LENGTH = 8;
+
 export function RecentChapters({ chapters, currentDate }: RecentChaptersProps): ReactElement {
+  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <View>
       <SectionHeader title="Recently opened" />
@@ -27,10 +33,10 @@ export function RecentChapters({ chapters, currentDate }: RecentChaptersProps): 
             <TouchableCard
               key={reference}
               aria-label={`${reference}, last opened ${openedDate}`}
-              onPress={() => router.push(buildChapterPath(chapter))}
-              style={styles.card}
+              onPress={() => router.navigate(buildChapterPath(chapter))}
+              style={[styles.card, { minWidth }]}
             >
-              <AppText variant="serifRow">{reference}</AppText>
+              <AppText variant="serifRow">{formatShortChapterReference(chapter, MAX_BOOK_NAME_LENGTH)}</AppText>
               <AppText variant="caption">{openedDate}</AppText>
             </TouchableCard>
           );
@@ -42,6 +48,6 @@ export function RecentChapters({ chapters, currentDate }: RecentChaptersProps): 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  // Two cards share a row unless a reference needs more than half of it.
-  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 11 },
+  // Two equal cards share a row, unless large system text raises minWidth above half of it.
+  card: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 14, paddingVertical: 11 },
 });

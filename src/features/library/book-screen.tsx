@@ -19,7 +19,7 @@ import { SectionHeader } from '../../ui/section-header';
 const bookParameterSchema = z.string().transform(Number).transform(findBook);
 
 function openChapter(location: ChapterLocation): void {
-  router.push(buildChapterPath(location));
+  router.navigate(buildChapterPath(location));
 }
 
 export function BookScreen(): ReactElement {

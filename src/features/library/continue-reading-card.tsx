@@ -29,7 +29,7 @@ export function ContinueReadingCard(): ReactElement {
   const path = location.verse === 1 ? buildChapterPath(location) : buildVersePath(verseId);
 
   return (
-    <Touchable aria-label={`${label}, ${reference}`} onPress={() => router.push(path)} style={styles.card}>
+    <Touchable aria-label={`${label}, ${reference}`} onPress={() => router.navigate(path)} style={styles.card}>
       <View style={styles.labels}>
         <AppText variant="sectionLabel" color="onAccent" style={styles.secondaryLabel}>
           {label}

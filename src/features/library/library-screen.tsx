@@ -31,7 +31,7 @@ export function LibraryScreen(): ReactElement {
         <BookList
           testament={testament}
           onTestamentChange={setTestament}
-          onBookPress={(book) => router.push(`/book/${book.id}`)}
+          onBookPress={(book) => router.navigate(`/book/${book.id}`)}
         />
       </ScreenScrollView>
     </Screen>

@@ -34,6 +34,8 @@ export function ChapterControls({ location, onListenPress }: ChapterControlsProp
   );
 }
 
+const MAX_BOOK_NAME_LENGTH = 5;
+
 const DIRECTIONS = {
   previous: { label: 'Previous chapter', icon: ChevronLeft, flexDirection: 'row' },
   next: { label: 'Next chapter', icon: ChevronRight, flexDirection: 'row-reverse' },
@@ -64,7 +66,7 @@ function AdjacentChapterButton({ direction, location }: AdjacentChapterButtonPro
         maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
-        {formatShortChapterReference(location)}
+        {formatShortChapterReference(location, MAX_BOOK_NAME_LENGTH)}
       </AppText>
     </Touchable>
   );

@@ -28,6 +28,7 @@ type SheetName = 'chapter-picker' | 'text-settings';
 
 /** In a narrower header, a long book name pushes the chapter number out of its chip. */
 const FULL_REFERENCE_MIN_WIDTH = 370;
+const NARROW_BOOK_NAME_LENGTH = 8;
 
 export function ReaderHeader({
   location,
@@ -60,7 +61,7 @@ export function ReaderHeader({
         }
       >
         <Chip
-          label={isNarrow ? formatShortChapterReference(location) : reference}
+          label={isNarrow ? formatShortChapterReference(location, NARROW_BOOK_NAME_LENGTH) : reference}
           labelVariant="button"
           aria-label={`${reference}, choose a chapter`}
           trailingIcon={ChevronDown}

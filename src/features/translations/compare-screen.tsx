@@ -43,7 +43,7 @@ function Comparison({ verseIds }: { verseIds: readonly number[] }): ReactElement
   if (!bundledPassage) return null;
 
   return (
-    <ScreenScrollView contentContainerStyle={styles.content}>
+    <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <AppText role="heading" variant="title" style={styles.title}>
         {bundledPassage.reference}
       </AppText>

@@ -36,12 +36,12 @@ describe('getNextChapter', () => {
 
 describe('formatShortChapterReference', () => {
   it.each([
-    [59, 'James 4'],
-    [40, 'Matt 4'],
-    [19, 'Psalm 4'],
-    [22, 'Song 4'],
-    [52, '1 Thess 4'],
-  ])('formats chapter 4 of book %i as "%s"', (bookId, expectedReference) => {
-    expect(formatShortChapterReference({ bookId, chapter: 4 })).toBe(expectedReference);
+    [40, 7, 'Matthew 4'],
+    [40, 6, 'Matt 4'],
+    [19, 5, 'Psalm 4'],
+    [22, 5, 'Song 4'],
+    [52, 5, '1 Thess 4'],
+  ])('formats book %i with maxNameLength %i as "%s"', (bookId, maxNameLength, expectedReference) => {
+    expect(formatShortChapterReference({ bookId, chapter: 4 }, maxNameLength)).toBe(expectedReference);
   });
 });

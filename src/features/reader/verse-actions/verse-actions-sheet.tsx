@@ -35,7 +35,7 @@ interface VerseActionsSheetProps {
 }
 
 /** Leaves room for the selected verse on a small screen, and at a large system text size. */
-const MAX_HEIGHT_FRACTION = 0.5;
+const MAX_HEIGHT_FRACTION = 0.55;
 
 /** A sheet with no backdrop, so the text behind it still scrolls and takes taps. An empty selection renders nothing. */
 export function VerseActionsSheet({
@@ -58,7 +58,7 @@ export function VerseActionsSheet({
 
   function openNote(verseId: number): void {
     onClose();
-    router.push(buildNotePath(verseId));
+    router.navigate(buildNotePath(verseId));
   }
 
   function closeLessonSheet(): void {
@@ -84,7 +84,7 @@ export function VerseActionsSheet({
           icon={ImageIcon}
           label="Card"
           disabled={!hasText}
-          onPress={() => router.push(buildStudyCardPath(verseIds, chapter.translationId))}
+          onPress={() => router.navigate(buildStudyCardPath(verseIds, chapter.translationId))}
         />
         <ActionTile
           icon={Copy}
@@ -105,7 +105,7 @@ export function VerseActionsSheet({
         isFlush
         leading={<Icon icon={Columns2} color="textMuted" />}
         title="Compare translations"
-        onPress={() => router.push(buildComparePath(verseIds))}
+        onPress={() => router.navigate(buildComparePath(verseIds))}
       />
     </Sheet>
   );
@@ -119,7 +119,7 @@ function RelatedVersesRow({ verse, namesVerse }: { verse: ChapterVerse; namesVer
       leading={<Icon icon={Link2} color="textMuted" />}
       title={namesVerse ? `Related to verse ${verse.verseNumber}` : 'Related verses'}
       value={passageCount?.toString()}
-      onPress={() => router.push(buildRelatedVersesPath(verse.id))}
+      onPress={() => router.navigate(buildRelatedVersesPath(verse.id))}
     />
   );
 }

@@ -40,7 +40,7 @@ export function VerseGutter({ verse, typography, isFavorite, hasNote }: VerseGut
   return (
     <Touchable
       aria-label={`Open note on verse ${verse.verseNumber}`}
-      onPress={() => router.push(buildNotePath(verse.id))}
+      onPress={() => router.navigate(buildNotePath(verse.id))}
     >
       {content}
     </Touchable>
