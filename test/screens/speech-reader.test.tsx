@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { advanceTime, pressButton, pressByRole, runAction, setAppState } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import type { TestServices } from '../support/test-services';
-import { createOnlineServices } from '../support/translation-fixtures';
+import { createOnlineServices, selectTranslation } from '../support/translation-fixtures';
 
 const JOHN_1_URL = '/read/43/1';
 const JOHN_1_1_TEXT = 'In the beginning was the Word, and the Word was with God, and the Word was God.';
@@ -184,8 +184,7 @@ describe('interruptions', () => {
   it('stops when the translation changes', async () => {
     const { speechEngine } = await startPlayback(JOHN_1_URL, await createOnlineServices());
 
-    await pressButton('Translation: ASV');
-    await pressByRole('radio', /King James/);
+    await selectTranslation('King James Version');
 
     expect(speechEngine.activeUtterance).toBeNull();
   });

@@ -3,13 +3,9 @@ import { router } from 'expo-router';
 
 import { enterText, pressButton, pressByRole, runAction } from '../support/interactions';
 import { renderApp } from '../support/render-app';
-import { createOnlineServices, KJV_TEXT, selectTranslation } from '../support/translation-fixtures';
+import { createOnlineServices, KJV_TEXT, renderOnlineApp, selectTranslation } from '../support/translation-fixtures';
 
 const JOHN_3_16_URL = '/read/43/3?verse=16';
-
-async function openReader(translationId: string, initialUrl: string) {
-  return renderApp({ initialUrl, services: await createOnlineServices(translationId) });
-}
 
 describe('history', () => {
   it.each([
@@ -29,7 +25,7 @@ describe('history', () => {
 
 describe('the text on screen', () => {
   it('is what speech reads', async () => {
-    const { speechEngine } = await openReader('kjv', JOHN_3_16_URL);
+    const { speechEngine } = await renderOnlineApp('kjv', JOHN_3_16_URL);
 
     await pressButton('Listen');
 
@@ -37,7 +33,7 @@ describe('the text on screen', () => {
   });
 
   it("is copied with its translation and that translation's verse number", async () => {
-    const { clipboard } = await openReader('kjv', '/read/50/1?verse=16');
+    const { clipboard } = await renderOnlineApp('kjv', '/read/50/1?verse=16');
     await pressButton(/^Verse 17\b/);
 
     await pressButton('Copy');
@@ -48,7 +44,7 @@ describe('the text on screen', () => {
   });
 
   it('goes on the study card with its translation', async () => {
-    await openReader('kjv', JOHN_3_16_URL);
+    await renderOnlineApp('kjv', JOHN_3_16_URL);
     await pressButton(/^Verse 16\b/);
 
     await pressButton('Card');
@@ -58,22 +54,13 @@ describe('the text on screen', () => {
   });
 });
 
-it('stops speech when the translation changes', async () => {
-  const { speechEngine } = await openReader('kjv', JOHN_3_16_URL);
-  await pressButton('Listen');
-
-  await selectTranslation('American Standard Version');
-
-  expect(speechEngine.activeUtterance).toBeNull();
-});
-
 describe('highlights', () => {
   it.each([
     ['kjv', '/read/50/1?verse=15', 16, 50_001_017],
     ['web', '/read/40/23?verse=12', 14, 40_023_013],
     ['web', '/read/45/14?verse=23', 24, 45_016_025],
   ])('in %s at %s, verse %i attaches to the bundled id %i', async (translationId, url, verseNumber, verseId) => {
-    const { database } = await openReader(translationId, url);
+    const { database } = await renderOnlineApp(translationId, url);
     await pressButton(new RegExp(`^Verse ${verseNumber}\\b`));
 
     await pressByRole('radio', 'Green');
@@ -82,7 +69,7 @@ describe('highlights', () => {
   });
 
   it('show on a verse that the translation moves to another chapter', async () => {
-    await openReader('web', '/read/45/14?verse=23');
+    await renderOnlineApp('web', '/read/45/14?verse=23');
     await pressButton(/^Verse 24\b/);
 
     await pressByRole('radio', 'Green');
@@ -93,7 +80,7 @@ describe('highlights', () => {
 
 describe('a note on KJV Acts 8:37, which the ASV omits', () => {
   async function saveNoteAndSelectAsv() {
-    await openReader('kjv', '/read/44/8?verse=36');
+    await renderOnlineApp('kjv', '/read/44/8?verse=36');
     await pressButton(/^Verse 37: And Philip said/);
     await pressButton('Note');
     await enterText('Your note', 'The confession before baptism');

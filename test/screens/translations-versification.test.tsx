@@ -3,13 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, runAction } from '../support/interactions';
 import { getVerse, ROW_HEIGHT, scrollList } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
-import { createOnlineServices, selectTranslation } from '../support/translation-fixtures';
+import { createOnlineServices, renderOnlineApp, selectTranslation } from '../support/translation-fixtures';
 
 const ROMANS_16_25_TO_27_URL = '/read/45/16?verse=25&endVerse=27';
-
-async function openReader(translationId: string, initialUrl: string) {
-  return renderApp({ initialUrl, services: await createOnlineServices(translationId) });
-}
 
 describe('a link to a verse', () => {
   it.each([
@@ -28,7 +24,7 @@ describe('a link to a verse', () => {
     ['kjv', '/read/50/1?verse=16&endVerse=17', 16, /preach Christ of contention/],
     ['kjv', '/read/44/8?verse=37', 37, /^And Philip said/],
   ])('in %s at %s flashes verse %i', async (translationId, url, verseNumber, expectedText) => {
-    await openReader(translationId, url);
+    await renderOnlineApp(translationId, url);
 
     expect(screen.getByTestId(`verse-${verseNumber}`)).toContainElement(screen.getByTestId('verse-flash'));
     expect(getVerse(verseNumber)).toHaveTextContent(expectedText);
@@ -39,13 +35,13 @@ describe('a link to a verse', () => {
     ['web', '/read/45/16?verse=20&endVerse=25', 'The WEB numbers Romans 16:25 as Romans 14:24.'],
     ['kjv', '/read/50/1?verse=16', 'The KJV numbers Philippians 1:16 as Philippians 1:17.'],
   ])('in %s at %s explains the numbering', async (translationId, url, expectedMessage) => {
-    await openReader(translationId, url);
+    await renderOnlineApp(translationId, url);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   it('explains nothing when the passage holds both swapped verses', async () => {
-    await openReader('kjv', '/read/50/1?verse=12&endVerse=20');
+    await renderOnlineApp('kjv', '/read/50/1?verse=12&endVerse=20');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -64,7 +60,7 @@ describe('a link to a verse', () => {
 
 describe('Romans 16:25–27, which the WEB prints in chapter 14', () => {
   it('names chapter 14 in the header', async () => {
-    await openReader('web', ROMANS_16_25_TO_27_URL);
+    await renderOnlineApp('web', ROMANS_16_25_TO_27_URL);
 
     expect(screen.getByRole('button', { name: 'Romans 14, choose a chapter' })).toBeOnTheScreen();
   });
@@ -79,7 +75,7 @@ describe('Romans 16:25–27, which the WEB prints in chapter 14', () => {
   });
 
   it('stays in view after a change to the WEB at the end of the list', async () => {
-    await openReader('asv', ROMANS_16_25_TO_27_URL);
+    await renderOnlineApp('asv', ROMANS_16_25_TO_27_URL);
     await scrollList('verse-list', 20 * ROW_HEIGHT, { remainingHeight: 0 });
 
     await selectTranslation('World English Bible');
@@ -88,7 +84,7 @@ describe('Romans 16:25–27, which the WEB prints in chapter 14', () => {
   });
 
   it('stays in view after a change to the WEB when the user has scrolled to it', async () => {
-    await openReader('asv', '/read/45/16');
+    await renderOnlineApp('asv', '/read/45/16');
     await scrollList('verse-list', 24 * ROW_HEIGHT);
 
     await selectTranslation('World English Bible');
@@ -97,7 +93,7 @@ describe('Romans 16:25–27, which the WEB prints in chapter 14', () => {
   });
 
   it('keeps a position earlier in chapter 14 after a change to the ASV', async () => {
-    await openReader('web', ROMANS_16_25_TO_27_URL);
+    await renderOnlineApp('web', ROMANS_16_25_TO_27_URL);
     await scrollList('verse-list', 0);
 
     await selectTranslation('American Standard Version');

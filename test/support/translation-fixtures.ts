@@ -1,4 +1,5 @@
 import { pressButton, pressByRole } from './interactions';
+import { renderApp } from './render-app';
 import { createUserDatabasePath } from './test-database';
 import { createTestServices, type TestServices } from './test-services';
 import { writeSettings } from '../../src/data/settings/settings-store';
@@ -14,6 +15,10 @@ export async function createOnlineServices(translationId = 'asv'): Promise<TestS
   services.networkMonitor.setOnline(true);
   writeSettings(services.keyValueStore, { onlineTranslations: true, translationId });
   return services;
+}
+
+export async function renderOnlineApp(translationId: string, initialUrl: string): Promise<TestServices> {
+  return renderApp({ initialUrl, services: await createOnlineServices(translationId) });
 }
 
 export async function selectTranslation(name: string): Promise<void> {
