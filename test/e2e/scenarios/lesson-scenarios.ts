@@ -32,6 +32,17 @@ export const LESSON_SCENARIOS: readonly Scenario[] = [
   { name: 'lesson', sampleName: 'typical', path: '/lessons/forgiveness', expectedText: 'Matthew 18:22' },
   { name: 'lesson-empty', sampleName: 'typical', path: '/lessons/empty', expectedText: 'No passages yet' },
   { name: 'lesson-long', sampleName: 'longContent', path: '/lessons/esther', expectedText: 'Esther 8:9' },
+  {
+    name: 'lesson-comment-draft',
+    sampleName: 'typical',
+    path: '/lessons/forgiveness',
+    async performSteps(page) {
+      await pressButton(page, 'Add a comment on Genesis 50:20');
+      await enterText(page, 'Your comment', 'Ask what Joseph gave up.');
+      await pressButton(page, 'Back');
+    },
+    expectedText: 'Unsaved draft',
+  },
   { name: 'lesson-not-found', path: '/lessons/deleted', expectedText: 'may have been deleted' },
   {
     name: 'lesson-options-sheet',

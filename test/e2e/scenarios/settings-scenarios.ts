@@ -41,4 +41,11 @@ export const SETTINGS_SCENARIOS: readonly Scenario[] = [
     expectedText: 'Delete all your data?',
   },
   { name: 'about', path: '/about', expectedText: 'American Standard Version' },
+  { name: 'licenses', path: '/licenses', expectedText: 'SCOWL word lists' },
+  {
+    name: 'licenses-expanded',
+    path: '/licenses',
+    performSteps: (page) => pressButton(page, /^Literata/),
+    expectedText: 'PREAMBLE',
+  },
 ];
