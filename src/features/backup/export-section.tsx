@@ -31,6 +31,14 @@ export function ExportSection(): ReactElement {
   return (
     <>
       <SectionHeader title="Export" />
+      {backupExport.data?.isOversized && (
+        <Banner
+          isError
+          icon={TriangleAlert}
+          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, so the app can’t restore it. Keep the file, and use Export notes for a copy that you can read.`}
+          style={styles.banner}
+        />
+      )}
       <ListGroup>
         <ExportRow
           icon={Archive}
@@ -49,14 +57,6 @@ export function ExportSection(): ReactElement {
           onExport={exportNotes}
         />
       </ListGroup>
-      {backupExport.data?.isOversized && (
-        <Banner
-          isError
-          icon={TriangleAlert}
-          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, so the app can’t restore it. Keep the file, and use Export notes for a copy that you can read.`}
-          style={styles.banner}
-        />
-      )}
       <SectionFootnote>
         Nothing leaves this phone unless you share it. Anyone who has an exported file can read it.
       </SectionFootnote>
@@ -65,5 +65,5 @@ export function ExportSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: 12 },
+  banner: { marginBottom: 12 },
 });

@@ -14,11 +14,11 @@ export function describeRejection(rejection: BackupRejection, fileName: string):
     }))
     .with({ status: 'foreign' }, () => ({
       title: 'This file isn’t a backup',
-      cause: 'isn’t in this app’s backup format (UTF-8 JSON). Choose a file made with “Export backup”.',
+      cause: 'isn’t in this app’s backup format. Choose a file made with “Export backup”.',
     }))
     .with({ status: 'malformed' }, () => ({
       title: 'This backup can’t be read',
-      cause: 'is incomplete, or was edited and is no longer valid JSON. Download or copy the original again.',
+      cause: 'is incomplete, or was damaged by editing. Download or copy the original again.',
     }))
     .with({ status: 'newerVersion' }, () => ({
       title: 'Update the app first',

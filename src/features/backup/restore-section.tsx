@@ -23,7 +23,9 @@ export function RestoreSection(): ReactElement {
           icon={ArchiveRestore}
           title="Restore from backup"
           subtitle="Choose a backup file"
-          trailing={isPending ? <ActivityIndicator aria-label="Checking the file" color={colors.accent} /> : undefined}
+          trailing={
+            isPending ? <ActivityIndicator accessibilityLabel="Checking the file" color={colors.accent} /> : undefined
+          }
           disabled={isPending}
           onPress={() => pickBackup()}
         />

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { HandoutSheet } from './handout-sheet';
 import { LessonFallback } from './lesson-fallback';
@@ -24,7 +25,11 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
+import { useNarrowLayout } from '../../ui/use-narrow-layout';
 import { useUndoToast } from '../../ui/use-undo-toast';
+
+/** In a narrower bar, the buttons fit side by side only without their icons. */
+const MIN_ICON_BAR_WIDTH = 350;
 
 export function LessonScreen(): ReactElement {
   const { lessonId } = lessonParametersSchema.parse(useLocalSearchParams());
@@ -33,6 +38,7 @@ export function LessonScreen(): ReactElement {
   const deletion = useDeleteLesson();
   const { mutateAsync: restoreLesson } = useRestoreLesson();
   const showUndoToast = useUndoToast();
+  const { isNarrow, onLayout } = useNarrowLayout(MIN_ICON_BAR_WIDTH);
   const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'handout' | null>(null);
 
   function closeOverlay(): void {
@@ -60,20 +66,22 @@ export function LessonScreen(): ReactElement {
         trailing={<IconButton icon={Ellipsis} label="Lesson options" onPress={() => setOpenOverlay('options')} />}
       />
       <PassageList lesson={lesson} />
-      <BottomBar>
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label="Add passage"
-          onPress={() => router.navigate(buildAddPassagesPath(lessonId))}
-        />
-        <Button
-          icon={Share}
-          label="Handout"
-          disabled={lesson.passages.length === 0}
-          onPress={() => setOpenOverlay('handout')}
-        />
-      </BottomBar>
+      <View onLayout={onLayout}>
+        <BottomBar>
+          <Button
+            variant="secondary"
+            icon={isNarrow ? undefined : Plus}
+            label="Add passage"
+            onPress={() => router.navigate(buildAddPassagesPath(lessonId))}
+          />
+          <Button
+            icon={isNarrow ? undefined : Share}
+            label="Handout"
+            disabled={lesson.passages.length === 0}
+            onPress={() => setOpenOverlay('handout')}
+          />
+        </BottomBar>
+      </View>
       {openOverlay === 'options' && (
         <Sheet title={lesson.title} onClose={closeOverlay}>
           <ListGroup>

@@ -10,6 +10,7 @@ import { RecoveryBoundary } from './recovery-boundary';
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
+import { useToastClearance } from '../../ui/toast';
 import { FONTS } from '../../ui/tokens';
 
 const TABS = [
@@ -28,6 +29,7 @@ function renderTabBoundary({ children }: PropsWithChildren): ReactElement {
 export function TabLayout(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useToastClearance();
   return (
     <Tabs
       screenLayout={renderTabBoundary}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { StyledText } from '../../../domain/text-segments';
 import { createStylesHook } from '../../../ui/theme';
@@ -15,13 +15,22 @@ export interface PassageQuoteProps {
 export function PassageQuote({ reference, passage }: PassageQuoteProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.quote} contentContainerStyle={styles.content}>
-      <VerseSummary reference={reference} verse={passage} />
-    </ScrollView>
+    <View style={styles.quote}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <VerseSummary reference={reference} verse={passage} />
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  quote: { flexGrow: 0, flexShrink: 1, maxHeight: '45%', backgroundColor: colors.surfaceMuted },
-  content: { paddingHorizontal: 16, paddingVertical: 14 },
+  quote: { flexShrink: 1, maxHeight: '45%', paddingVertical: 12, backgroundColor: colors.surfaceMuted },
+  scrollView: { flexGrow: 0 },
+  content: { paddingHorizontal: 16 },
 }));
