@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { countNotes, getNote, saveNote } from '../../src/data/notes/note-store';
+import { getNote, saveNote } from '../../src/data/notes/note-store';
 import { readSettings } from '../../src/data/settings/settings-store';
 import { BACKUP_V1_TEXT } from '../fixtures';
 import { enterText, pressButton, pressHardwareBack, runAction } from '../support/interactions';
@@ -198,7 +198,7 @@ it('retries a failed restore without picking the file again', async () => {
 
   await pressButton('Restore');
 
-  expect(await countNotes(database)).toBe(2);
+  expect(await database.selectRows('SELECT * FROM notes')).toHaveLength(2);
 });
 
 it('offers a retry when the settings cannot be written', async () => {

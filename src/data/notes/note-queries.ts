@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { countNotes, getNote, listNoteVerseIds, restoreNote, saveNote } from './note-store';
+import { getNote, listNoteVerseIds, restoreNote, saveNote } from './note-store';
 import type { Note } from '../../domain/notes/note';
 import type { VerseRange } from '../../domain/verse-id';
 import { useServices } from '../../services/services-context';
@@ -19,15 +19,6 @@ export function useNoteVerseIds(range: VerseRange): UseQueryResult<number[]> {
   return useQuery({
     queryKey: ['notes', 'range', range],
     queryFn: () => listNoteVerseIds(database, range),
-    meta: { readTables: ['notes'] },
-  });
-}
-
-export function useNoteCount(): UseQueryResult<number> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['notes', 'count'],
-    queryFn: () => countNotes(database),
     meta: { readTables: ['notes'] },
   });
 }

@@ -3,7 +3,6 @@ import { isBlank, type Note } from '../../domain/notes/note';
 import { buildSearchText } from '../../domain/notes/search-text';
 import type { VerseRange } from '../../domain/verse-id';
 import type { Database, SqlExecutor } from '../../services/database';
-import { selectCount } from '../select-count';
 
 export interface SaveNoteInput {
   verseId: number;
@@ -39,10 +38,6 @@ export async function listNoteVerseIds(executor: SqlExecutor, range: VerseRange)
     [range.startVerseId, range.endVerseId],
   );
   return rows.map((row) => row.verseId);
-}
-
-export function countNotes(executor: SqlExecutor): Promise<number> {
-  return selectCount(executor, 'SELECT count(*) AS count FROM notes');
 }
 
 async function upsertNote(executor: SqlExecutor, { verseId, text, createdAt, updatedAt }: Note): Promise<void> {

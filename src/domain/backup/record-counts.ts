@@ -1,7 +1,7 @@
 import type { Backup } from './backup';
 
 /** The lists of a backup, in the order that the app shows them. */
-export const RECORD_LIST_NAMES = [
+const RECORD_LIST_NAMES = [
   'notes',
   'journalEntries',
   'highlights',
