@@ -4,14 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { BACKUP_V1, BACKUP_V1_TEXT } from '../fixtures';
-
-async function restoreFile(page: Page, name: string, text: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore from backup' }).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
-  await page.getByRole('button', { name: 'Restore', exact: true }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
-}
+import { restoreBackupFile } from './scenarios/steps';
 
 async function exportBackup(page: Page) {
   const download = page.waitForEvent('download');
@@ -22,14 +15,14 @@ async function exportBackup(page: Page) {
 test('restores a renamed file that has a byte-order mark and CRLF line endings', async ({ page }) => {
   await page.goto('/backup');
 
-  await restoreFile(page, 'Copy of backup.txt', `\uFEFF${BACKUP_V1_TEXT.replaceAll('\n', '\r\n')}`);
+  await restoreBackupFile(page, 'Copy of backup.txt', `\uFEFF${BACKUP_V1_TEXT.replaceAll('\n', '\r\n')}`);
 
   expect(JSON.parse(await exportBackup(page))).toEqual({ ...BACKUP_V1, exportedAt: expect.any(Number) });
 });
 
 test('restores an exported backup after Delete all', async ({ page }) => {
   await page.goto('/backup');
-  await restoreFile(page, 'backup.json', BACKUP_V1_TEXT);
+  await restoreBackupFile(page, 'backup.json', BACKUP_V1_TEXT);
   const exportedText = await exportBackup(page);
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Delete all my data' }).click();
@@ -38,7 +31,7 @@ test('restores an exported backup after Delete all', async ({ page }) => {
   await page.getByRole('button', { name: 'Back up and restore' }).click();
   expect(JSON.parse(await exportBackup(page)).notes).toEqual([]);
 
-  await restoreFile(page, 'backup.json', exportedText);
+  await restoreBackupFile(page, 'backup.json', exportedText);
 
   expect(JSON.parse(await exportBackup(page))).toEqual({ ...BACKUP_V1, exportedAt: expect.any(Number) });
 });
