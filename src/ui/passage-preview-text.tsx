@@ -6,7 +6,7 @@ import { createStylesHook } from './theme';
 import { FONTS } from './tokens';
 import { VerseSpans } from './verse-spans';
 import { OMITTED_VERSE_EXPLANATION } from '../domain/omitted-verses';
-import type { PassagePreview } from '../domain/topics/passage-preview';
+import type { PassagePreview } from '../domain/passage-preview';
 import { decodeVerseId } from '../domain/verse-id';
 
 export function PassagePreviewText({ passage: { verses, isTruncated } }: { passage: PassagePreview }): ReactElement {

@@ -44,13 +44,14 @@ export async function renderApp({ services, ...options }: RenderAppOptions = {})
   return appServices;
 }
 
-/** Stops the app, which closes its connection, and starts it again on the same storage. */
+/** Stops the app and starts it again on the same storage, with a new database connection. */
 export async function restartApp(services: TestServices, options: Omit<RenderAppOptions, 'services'> = {}) {
   const userDatabasePath = services.userDatabasePath ?? createUserDatabasePath();
   if (services.userDatabasePath === undefined)
     await services.database.executeStatement('VACUUM main INTO ?', [userDatabasePath]);
   screen.unmount();
   await advanceTime();
+  await services.database.closeConnection();
   return renderApp({
     ...options,
     services: { ...services, userDatabasePath, ...openInstrumentedDatabase(userDatabasePath) },

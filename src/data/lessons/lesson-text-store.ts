@@ -3,9 +3,9 @@ import { zipWith } from 'es-toolkit/array';
 import { getLesson } from './lesson-store';
 import type { Handout } from '../../domain/lessons/handout-text';
 import type { Lesson, LessonPassage } from '../../domain/lessons/lesson';
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import type { SqlExecutor } from '../../services/database';
-import { listPassagePreviews } from '../topics/passage-previews';
+import { listPassagePreviews } from '../verses/passage-preview-store';
 import { listChapterVersesInRanges } from '../verses/verse-store';
 
 export interface PassageWithPreview extends LessonPassage {

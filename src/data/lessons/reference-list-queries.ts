@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { parseReferenceList, type ReferenceList } from '../../domain/lessons/reference-list';
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import { useServices } from '../../services/services-context';
-import { listPassagePreviews } from '../topics/passage-previews';
+import { listPassagePreviews } from '../verses/passage-preview-store';
 
 export interface ReferenceListPreview extends ReferenceList {
   previews: PassagePreview[];

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listRelatedPassages, listRelatedRanges } from './related-verse-store';
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import { useServices } from '../../services/services-context';
 
 export function useRelatedPassages(verseId: number): UseQueryResult<PassagePreview[]> {

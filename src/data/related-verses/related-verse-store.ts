@@ -1,8 +1,8 @@
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import { mergeRankedVerseIds } from '../../domain/topics/ranked-ranges';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
-import { listPassagePreviews } from '../topics/passage-previews';
+import { listPassagePreviews } from '../verses/passage-preview-store';
 
 /** Returns the cross references of `verseId`, strongest first, with consecutive verses merged. */
 export async function listRelatedRanges(executor: SqlExecutor, verseId: number): Promise<VerseRange[]> {

@@ -1,8 +1,8 @@
-import { listPassagePreviews } from './passage-previews';
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import type { Subtopic, Topic, TopicItem, TopicLocation } from '../../domain/topics/topic';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
+import { listPassagePreviews } from '../verses/passage-preview-store';
 
 export interface TopicPage {
   items: TopicItem[];

@@ -1,4 +1,4 @@
-import type { PassagePreview } from './passage-preview';
+import type { PassagePreview } from '../passage-preview';
 
 export const TOPICS_PATH = '/topics';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PassagePreview } from '../../domain/topics/passage-preview';
+import type { PassagePreview } from '../../domain/passage-preview';
 import { PassagePreviewText } from '../../ui/passage-preview-text';
 import { ReferenceRow } from '../../ui/reference-row';
 import { AddToLessonButton } from '../lessons';

@@ -1,7 +1,7 @@
 import { openNodeDatabase } from '../../../scripts/node-database';
-import { listPassagePreviews } from '../../../src/data/topics/passage-previews';
 import { getTopic, getTopicPage, listTopicRanges } from '../../../src/data/topics/topic-store';
 import { listTopicVerseIds } from '../../../src/data/topics/topic-verse-ids';
+import { listPassagePreviews } from '../../../src/data/verses/passage-preview-store';
 import type { TopicItem } from '../../../src/domain/topics/topic';
 import type { Database } from '../../../src/services/database';
 

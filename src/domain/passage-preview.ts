@@ -1,5 +1,5 @@
-import type { Verse } from '../verse';
-import type { VerseRange } from '../verse-id';
+import type { Verse } from './verse';
+import type { VerseRange } from './verse-id';
 
 export interface PassagePreview {
   range: VerseRange;

@@ -1,7 +1,7 @@
-import { getPreviewRange, type PassagePreview } from '../../domain/topics/passage-preview';
+import { listVersesInRanges } from './verse-store';
+import { getPreviewRange, type PassagePreview } from '../../domain/passage-preview';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
-import { listVersesInRanges } from '../verses/verse-store';
 
 /** Returns one preview for each of `ranges`. */
 export async function listPassagePreviews(
