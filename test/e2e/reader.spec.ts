@@ -126,6 +126,7 @@ test('keeps the top verse after a return from the Note Editor', async ({ page })
   await page.goto('/read/19/119?verse=100');
   await openVerseActions(page, 101);
   await getButton(page, 'Note').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('textbox').fill('Memorize');
   await getButton(page, 'Save').click();

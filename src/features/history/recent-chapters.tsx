@@ -18,7 +18,7 @@ interface RecentChaptersProps {
 
 /** Holds a book name of `MAX_BOOK_NAME_LENGTH` characters at the default system text size. */
 const MIN_CARD_WIDTH = 132;
-const MAX_BOOK_NAME_LENGTH = 8;
+const MAX_BOOK_NAME_LENGTH = 7;
 
 export function RecentChapters({ chapters, currentDate }: RecentChaptersProps): ReactElement {
   const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { createStylesHook, useColors } from '../../ui/theme';
+import { useToastClearance } from '../../ui/toast';
 import { RADII, SHADOWS } from '../../ui/tokens';
 
 const BAR_HEIGHT = 58;
@@ -21,6 +22,7 @@ export function FloatingToolbar({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   const gradientId = useId();
   const height = useToolbarHeight();
+  useToastClearance();
   return (
     <View style={[styles.container, { height }]}>
       <View aria-hidden style={styles.fade}>

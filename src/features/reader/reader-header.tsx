@@ -28,7 +28,7 @@ type SheetName = 'chapter-picker' | 'text-settings';
 
 /** In a narrower header, a long book name pushes the chapter number out of its chip. */
 const FULL_REFERENCE_MIN_WIDTH = 370;
-const NARROW_BOOK_NAME_LENGTH = 8;
+const NARROW_BOOK_NAME_LENGTH = 7;
 
 export function ReaderHeader({
   location,
