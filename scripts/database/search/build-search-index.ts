@@ -2,7 +2,7 @@ import type BetterSqlite3 from 'better-sqlite3';
 
 import { readCorpus } from './corpus';
 import { listFrequentTerms } from './frequent-terms';
-import { buildLemmaIndex } from './lemma-index';
+import { buildLemmaIndex, buildLemmaPairIndex } from './lemma-index';
 import { buildEnglishWords, buildLexiconTables } from './lexicon-tables';
 import { buildPrecomputedTerms } from './precomputed-terms';
 import { listRelatedWordForms } from './related-words';
@@ -17,6 +17,7 @@ export function buildSearchIndex(connection: BetterSqlite3.Database): void {
     buildTextIndex(connection);
     buildVerseTables(connection, corpus);
     buildLemmaIndex(connection, corpus, vocabulary);
+    buildLemmaPairIndex(connection, corpus, vocabulary);
     buildLexiconTables(connection, corpus, vocabulary);
     buildEnglishWords(connection, vocabulary);
     buildPrecomputedTerms(connection, listFrequentTerms(corpus, vocabulary));

@@ -3,6 +3,7 @@ import type BetterSqlite3 from 'better-sqlite3';
 import type { ParallelVerse } from './corpus';
 import { listLemmas, listSecondarySpellings, type Vocabulary } from './vocabulary';
 import { getWordingLemma } from '../../../src/domain/search/function-words';
+import { listPairTokens } from '../../../src/domain/search/index-term';
 
 /** No phrase matches across this token, because the normalizer spells every numeral out. */
 const SEGMENT_SEPARATOR = ' 0 ';
@@ -22,4 +23,20 @@ export function buildLemmaIndex(
     insertVerse.run(BigInt(verseIndex), asvSegments.join(SEGMENT_SEPARATOR), otherSegments.join(SEGMENT_SEPARATOR));
   });
   connection.exec(`INSERT INTO lemmas_fts (lemmas_fts) VALUES ('optimize')`);
+}
+
+/** Creates `lemma_pairs_fts`, which finds the ASV's words in a typed order. Its rowid is the verse index. */
+export function buildLemmaPairIndex(
+  connection: BetterSqlite3.Database,
+  corpus: readonly ParallelVerse[],
+  vocabulary: Vocabulary,
+): void {
+  connection.exec(
+    `CREATE VIRTUAL TABLE lemma_pairs_fts USING fts5(pairs, content='', columnsize=0, tokenize="ascii tokenchars '_'")`,
+  );
+  const insertVerse = connection.prepare('INSERT INTO lemma_pairs_fts (rowid, pairs) VALUES (?, ?)');
+  corpus.forEach(({ asv }, verseIndex) => {
+    insertVerse.run(BigInt(verseIndex), listPairTokens(listLemmas(vocabulary, asv)).join(' '));
+  });
+  connection.exec(`INSERT INTO lemma_pairs_fts (lemma_pairs_fts) VALUES ('optimize')`);
 }

@@ -8,14 +8,14 @@ import type { IndexTerm } from '../../../src/domain/search/index-term';
 /** A term that occurs this often is stored as a bit set, which is smaller than its list, and takes the default ranking. */
 const MIN_BITMAP_OCCURRENCE_COUNT = 2200;
 
-/** Stores what FTS5 returns for each of `terms`, so that a search does not have to rank it. */
+/** Stores what FTS5 returns for each of `terms`, so that a search does not have to compute it. */
 export function buildPrecomputedTerms(connection: BetterSqlite3.Database, terms: readonly FrequentTerm[]): void {
   connection.exec(`
     CREATE TABLE precomputed_blobs (id INTEGER PRIMARY KEY, bytes BLOB NOT NULL);
     CREATE TABLE precomputed_terms (
       expression TEXT PRIMARY KEY,
       blob_id INTEGER NOT NULL,
-      is_bitmap INTEGER NOT NULL -- 1 for the 32-bit words of a bit set, 0 for ranked 16-bit verse indexes
+      is_bitmap INTEGER NOT NULL -- 1 for the 32-bit words of a bit set, 0 for 16-bit verse indexes
     ) WITHOUT ROWID;
   `);
   const saveBlob = createBlobWriter(connection);

@@ -23,11 +23,12 @@ const INDEX_RANK_SQL = `iif(term.value ->> 'isRanked', rank * (100 + popularity)
 export const VERSE_INDEXES_SQL = `
   CASE term.value ->> 'table'
     WHEN 'verses_fts' THEN (
-      SELECT json_group_array(verse_index ORDER BY ${INDEX_RANK_SQL}, verse_index)
+      SELECT json_group_array(verse_index)
       FROM verses_fts(term.value ->> 'expression') CROSS JOIN search_verses ON verse_id = verses_fts.rowid)
-    ELSE (
+    WHEN 'lemmas_fts' THEN (
       SELECT json_group_array(verse_index ORDER BY ${INDEX_RANK_SQL}, verse_index)
       FROM lemmas_fts(term.value ->> 'expression') CROSS JOIN search_verses ON verse_index = lemmas_fts.rowid)
+    ELSE (SELECT json_group_array(rowid) FROM lemma_pairs_fts(term.value ->> 'expression'))
   END`;
 
 /** Loads the posting lists of `terms` in one statement: a frequent term from `precomputed_terms`, any other from FTS5. */

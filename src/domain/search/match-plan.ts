@@ -27,7 +27,7 @@ const MAX_PHRASE_VARIANT_COUNT = 8;
 const MAX_TYPED_ORDER_WORD_COUNT = 12;
 
 /** A shorter query is unlikely to quote another translation. */
-const MIN_QUOTATION_WORD_COUNT = 4;
+const MIN_QUOTATION_WORD_COUNT = 5;
 
 /** FTS5 merges the postings of every completion of a prefix in a phrase, which is slow for a shorter prefix. */
 const MIN_TYPED_ORDER_PREFIX_LENGTH = 4;

@@ -7,7 +7,7 @@ import { listFilteredBookIds, type SearchFilter } from './search-request';
 /** A verse's index is its position in canonical order, from 0. Unlike ids, indexes are dense enough for a bit set. */
 export interface VerseTable {
   verseIds: Uint32Array;
-  /** Every verse index, with short and well-known verses first. It ranks the terms that thousands of verses have. */
+  /** Every verse index, with short and well-known verses first. */
   defaultRanking: Uint16Array;
   /** The index of the first verse of each book, at `bookId - 1`, followed by the number of verses. */
   bookOffsets: readonly number[];

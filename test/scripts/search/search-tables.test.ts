@@ -31,7 +31,7 @@ it('exposes the text, the book and the testament through verses_fts', async () =
   expect(rows).toEqual([{ id: 43_011_035, text: 'Jesus wept.', book_id: 43, testament: 'NT' }]);
 });
 
-it.each([createLemmaTerm(['love']), createPrefixTerm(['lov']), createExactTerm(['heart'])])(
+it.each([createLemmaTerm(['love']), createLemmaTerm(['heart'])])(
   'stores FTS5’s own ranking for $expression',
   async (term) => {
     const { rankedVerseIndexes } = getPostingList(term, await loadPostingLists(database, [term]));
@@ -40,14 +40,17 @@ it.each([createLemmaTerm(['love']), createPrefixTerm(['lov']), createExactTerm([
   },
 );
 
-it.each([createLemmaTerm(['say']), createPrefixTerm(['wh']), createExactTerm(['of', 'the'])])(
-  'stores FTS5’s own verses in the bit set of $expression',
-  async (term) => {
-    const { verseSet } = getPostingList(term, await loadPostingLists(database, [term]));
+it.each([
+  createLemmaTerm(['say']),
+  createLemmaTerm(['of', 'god']),
+  createPrefixTerm(['wh']),
+  createPrefixTerm(['lov']),
+  createExactTerm(['of', 'the']),
+])('stores FTS5’s own verses for $expression', async (term) => {
+  const { verseSet } = getPostingList(term, await loadPostingLists(database, [term]));
 
-    expect(verseSet.array()).toEqual(await queryFullTextIndex({ ...term, isRanked: false }));
-  },
-);
+  expect(verseSet.array()).toEqual(await queryFullTextIndex({ ...term, isRanked: false }));
+});
 
 it('offers only words that the ASV uses in place of a modern word', async () => {
   const offeredWords = readWordMappings('modern-words.txt').flatMap(([, asvWords]) => asvWords);
