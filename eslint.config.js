@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs');
 
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const featureNames = readdirSync(`${__dirname}/src/features`);

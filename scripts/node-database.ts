@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 
 import BetterSqlite3 from 'better-sqlite3';
 
+import { BIBLE_DATABASE_PATH } from './paths';
 import { prepareUserDatabase } from '../src/data/migrations/prepare-user-database';
 import { createDatabase, type Database, type SqliteDriver, type SqlValue } from '../src/services/database';
-import { BIBLE_DATABASE_PATH } from './paths';
 
 /** Opens the user database with better-sqlite3 and attaches the built Bible file. */
 export function openNodeDriver(userDatabasePath: string = ':memory:'): SqliteDriver {
