@@ -1,11 +1,12 @@
 import { analyzeQuery } from './lexicon-store';
 import { loadPostingLists } from './posting-list-store';
 import { getVerseTable } from './verse-table-store';
+import { createHighlightTargets, type HighlightTarget } from '../../domain/search/highlights';
 import { findMatchSet, rankMatches } from '../../domain/search/match-evaluation';
 import { buildMatchPlan, listPlanTerms } from '../../domain/search/match-plan';
 import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
 import { MAX_RANKED_MATCH_COUNT, type SearchMatches, type VerseResult } from '../../domain/search/search-result';
-import { buildHighlightPattern, buildSnippet } from '../../domain/search/snippet';
+import { buildSnippet } from '../../domain/search/snippet';
 import { countVersesByBook, createFilterSet, getVerseId } from '../../domain/search/verse-table';
 import type { SqlExecutor } from '../../services/database';
 import { listVerses } from '../verses/verse-store';
@@ -30,22 +31,22 @@ export async function findMatches(executor: SqlExecutor, request: SearchRequest)
     totalCount: matchSet.size(),
     bookCounts: countVersesByBook(verseTable, unfilteredSet),
     verseIds: verseIndexes.map((verseIndex) => getVerseId(verseTable, verseIndex)),
-    highlightPattern: buildHighlightPattern(plan.requiredClauses.flatMap((clause) => clause.spellings)),
+    highlightTargets: createHighlightTargets(plan.requiredClauses.flatMap((clause) => clause.spellings)),
   };
 }
 
 /** Loads the page of `matches` that starts at `offset`. */
 export function listMatchPage(executor: SqlExecutor, matches: SearchMatches, offset: number): Promise<VerseResult[]> {
   const verseIds = matches.verseIds.slice(offset, offset + SEARCH_PAGE_SIZE);
-  return listVerseResults(executor, verseIds, matches.highlightPattern);
+  return listVerseResults(executor, verseIds, matches.highlightTargets);
 }
 
 export async function listVerseResults(
   executor: SqlExecutor,
   verseIds: readonly number[],
-  highlightPattern: RegExp | null,
+  highlightTargets: readonly HighlightTarget[],
 ): Promise<VerseResult[]> {
   if (verseIds.length === 0) return [];
   const verses = await listVerses(executor, verseIds);
-  return verses.map(({ id, text }) => ({ verseId: id, snippet: buildSnippet(text, highlightPattern) }));
+  return verses.map(({ id, text }) => ({ verseId: id, snippet: buildSnippet(text, highlightTargets) }));
 }

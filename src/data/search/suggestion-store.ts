@@ -6,6 +6,7 @@ import { listSimilarVerseIds } from './similar-verse-store';
 import { checkSpelling } from './spelling-store';
 import { parseReference } from '../../domain/reference-parser';
 import type { AnalyzedQuery } from '../../domain/search/analyzed-query';
+import { createHighlightTargets } from '../../domain/search/highlights';
 import { listWordAlternatives, replaceWords } from '../../domain/search/query-rewriting';
 import { getQueryStatus } from '../../domain/search/search-request';
 import {
@@ -15,7 +16,6 @@ import {
   type SearchSuggestions,
   type VerseResult,
 } from '../../domain/search/search-result';
-import { buildHighlightPattern } from '../../domain/search/snippet';
 import { listHighlightedLemmas } from '../../domain/search/suggestion-features';
 import type { SqlExecutor } from '../../services/database';
 
@@ -60,5 +60,5 @@ async function listSuggestedVerses(
   if (verseIds.length === 0) return [];
   const highlightedWords = await loadLexicon(executor, listHighlightedLemmas(query));
   const spellings = [...highlightedWords.values()].flatMap((entry) => entry.spellings);
-  return listVerseResults(executor, verseIds, buildHighlightPattern(spellings));
+  return listVerseResults(executor, verseIds, createHighlightTargets(spellings));
 }

@@ -1,3 +1,4 @@
+import type { HighlightTarget } from './highlights';
 import type { SearchRequest } from './search-request';
 import type { Snippet } from './snippet';
 
@@ -17,8 +18,7 @@ export interface SearchMatches {
   bookCounts: readonly number[];
   /** The matches in the requested order. */
   verseIds: readonly number[];
-  /** Finds the matched words in a verse. Null when the query has no words. */
-  highlightPattern: RegExp | null;
+  highlightTargets: readonly HighlightTarget[];
 }
 
 export interface VerseResult {

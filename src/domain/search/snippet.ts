@@ -1,4 +1,5 @@
 import type { TextRange } from '../verse';
+import { findHighlightRanges, type HighlightTarget } from './highlights';
 
 export interface Snippet {
   /** The verse, or the part of it around the matched words with "…" at each cut. */
@@ -15,19 +16,9 @@ const MIN_CUT_LENGTH = 20;
 
 const ELLIPSIS = '…';
 
-/** Builds a pattern that finds `spellings` as whole words. A spelling that ends in `*` is a prefix. */
-export function buildHighlightPattern(spellings: readonly string[]): RegExp | null {
-  if (spellings.length === 0) return null;
-  const alternatives = [...new Set(spellings)]
-    .sort((left, right) => right.length - left.length)
-    .map((spelling) => spelling.replaceAll(' ', '\\W+').replace('*', '\\w*'));
-  return new RegExp(`\\b(?:${alternatives.join('|')})(?:’s)?\\b`, 'gi');
-}
-
 /** Shortens `verseText` around its highlights. No highlight is ever cut. */
-export function buildSnippet(verseText: string, highlightPattern: RegExp | null): Snippet {
-  const matches = highlightPattern ? [...verseText.matchAll(highlightPattern)] : [];
-  const ranges = matches.map((match) => ({ start: match.index, end: match.index + match[0].length }));
+export function buildSnippet(verseText: string, highlightTargets: readonly HighlightTarget[]): Snippet {
+  const ranges = findHighlightRanges(verseText, highlightTargets);
   const excerpt = selectExcerpt(verseText, { start: ranges[0]?.start ?? 0, end: ranges.at(-1)?.end ?? 0 });
 
   const leadingText = excerpt.start > 0 ? ELLIPSIS : '';

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { database, listAllMatchIds, listRankedIds, searchMatches, searchSuggestions } from './search-support';
 import { resolveReference } from '../../../src/data/references/reference-store';
+import { findHighlightRanges } from '../../../src/domain/search/highlights';
 
 const SEED = 1901;
 
@@ -90,9 +91,11 @@ it('matches a word or a prefix in exactly the verses where it is highlighted', a
 
   await fc.assert(
     fc.asyncProperty(typedWord, async (query) => {
-      const { verseIds, highlightPattern } = await searchMatches(query, { sortOrder: 'bibleOrder' });
+      const { verseIds, highlightTargets } = await searchMatches(query, { sortOrder: 'bibleOrder' });
 
-      const highlightedIds = verses.filter(({ text }) => text.search(highlightPattern!) >= 0).map(({ id }) => id);
+      const highlightedIds = verses
+        .filter(({ text }) => findHighlightRanges(text, highlightTargets).length > 0)
+        .map(({ id }) => id);
       expect(verseIds.join()).toBe(highlightedIds.join());
     }),
     { seed: SEED, numRuns: 200, unbiased: true },
