@@ -6,12 +6,13 @@ export interface ServerConfig {
   port: number;
 }
 
+/** Omits the received value, which can hold a password. */
+const DATABASE_URL_MESSAGE =
+  'DATABASE_URL must be set to a PostgreSQL URL, such as postgres://user:password@localhost:5432/scripture';
+
 const environmentSchema = z.object({
-  // The message omits the received value, which can hold a password.
-  DATABASE_URL: z
-    .string('DATABASE_URL must be set to a PostgreSQL URL, such as postgres://user:password@localhost:5432/scripture')
-    .regex(/^postgres(ql)?:\/\//),
-  HOST: z.string('HOST must be an address to listen on').min(1).default('0.0.0.0'),
+  DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
+  HOST: z.string().min(1, 'HOST must be an address to listen on').default('0.0.0.0'),
   PORT: z
     .string()
     .refine((port) => /^\d+$/.test(port) && Number(port) <= 65_535, {
