@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 // These packages are ES modules, so they join the preset's list of packages that Babel transforms.
@@ -32,6 +34,9 @@ function createPhoneProject(platform, otherPlatform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // By default, two cores run every file in one process, whose heap grows with each of them.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('node', ['domain', 'data', 'scripts', 'services', 'ui']),
     createNodeProject('server', ['server']),

@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { BOOK_SECTIONS } from '../../src/domain/book-sections';
 import { BOOKS } from '../../src/domain/books';
 

@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { groupEntriesByDate } from '../../src/domain/history';
 
 function createEntry(localTime: string) {

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { isOmittedVerse } from '../../src/domain/omitted-verses';
 
 describe('isOmittedVerse', () => {

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { parseOffsets, parseTextRanges, serializeOffsets, serializeTextRanges } from '../../src/domain/verse-layout';
 
 describe('the layout storage format', () => {

@@ -1,5 +1,3 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
-
 import { listTestFiles, readTestFile, writeTestFile } from './support/node-file-system';
 import { archiveUserDatabase } from '../../src/native/database/archive-user-database';
 

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { setStringAsync } from 'expo-clipboard';
 
 import { clipboard } from '../../src/native/clipboard';

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { listTestFiles, writeTestFile } from './support/node-file-system';

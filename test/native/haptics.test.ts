@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 
 import { selectByPlatform } from './support/select-by-platform';

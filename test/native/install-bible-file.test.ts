@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 
-import { afterEach, expect, it, jest } from '@jest/globals';
-
 import { File, listTestFiles, readTestFile, writeTestFile } from './support/node-file-system';
 import { createTestAsset } from './support/test-asset';
 import { deleteDamagedBibleFile, installBibleFile } from '../../src/native/database/install-bible-file';

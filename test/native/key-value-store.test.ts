@@ -1,5 +1,3 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
-
 import { createMMKV } from './support/mock-mmkv';
 import { createKeyValueStore } from '../../src/native/key-value-store';
 import type { KeyValueStore } from '../../src/services/key-value-store';

@@ -1,4 +1,3 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import { createNetworkMonitor } from '../../src/native/network-monitor';

@@ -1,4 +1,3 @@
-import { afterEach, expect, it, jest } from '@jest/globals';
 import BetterSqlite3 from 'better-sqlite3';
 import type { Asset } from 'expo-asset';
 import { openDatabaseAsync } from 'expo-sqlite';

@@ -1,4 +1,3 @@
-import { beforeAll, expect, it, jest } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { printToFileAsync } from 'expo-print';
 import Share from 'react-native-share';
 

@@ -1,4 +1,3 @@
-import { afterEach, expect, it, jest } from '@jest/globals';
 import { getAvailableVoicesAsync, speak, stop, VoiceQuality, type Voice } from 'expo-speech';
 
 import { selectByPlatform } from './support/select-by-platform';

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';

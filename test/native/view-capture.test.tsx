@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PixelRatio, View } from 'react-native';

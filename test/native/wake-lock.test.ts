@@ -1,4 +1,3 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { createWakeLock } from '../../src/native/wake-lock';

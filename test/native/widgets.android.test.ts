@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { AppRegistry, PixelRatio } from 'react-native';
 
 import { WIDGET_SNAPSHOTS } from './support/widget-snapshots';

@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { createWidget } from 'expo-widgets';
 
 import { evaluateLayout, listTexts, type SwiftUiNode } from './support/ios-widget-runtime';

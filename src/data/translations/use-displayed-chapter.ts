@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { match } from 'ts-pattern';
 
 import type { FailedFetch } from './fetch-result';
@@ -32,7 +33,10 @@ export function useDisplayedChapter(bundledVerseId: number): DisplayedChapter {
   const request = { translationId, ...getTranslationChapterLocation(translationId, bundledVerseId) };
   const onlineChapters = useOnlineChapters(isBundled ? [] : [request]);
 
-  const bundledResult: DisplayedChapter = { chapter: bundledChapter, isDownloading: false, fallback: null };
+  const bundledResult = useMemo(
+    (): DisplayedChapter => ({ chapter: bundledChapter, isDownloading: false, fallback: null }),
+    [bundledChapter],
+  );
   if (isBundled) return bundledResult;
   return match(onlineChapters)
     .returnType<DisplayedChapter>()

@@ -17,7 +17,7 @@ export function useOnlineChapters(requests: readonly ChapterRequest[]): OnlineTe
   const downloadQueries = useDownloadQueries(requests.filter((_request, index) => cacheQueries[index]?.data === null));
   if (cacheQueries.some((query) => query.isPending)) return { status: 'reading-cache' };
 
-  function retry(): void {
+  function retryRequest(): void {
     for (const query of downloadQueries) {
       if (query.data?.status === 'failed') void query.refetch({ cancelRefetch: false });
     }
@@ -26,7 +26,7 @@ export function useOnlineChapters(requests: readonly ChapterRequest[]): OnlineTe
   const chapters = cacheQueries.flatMap((query) => query.data ?? []);
   for (const { data: result, isFetching } of downloadQueries) {
     if (result === undefined) return { status: 'downloading' };
-    if (result.status === 'failed') return { ...result, isRetrying: isFetching, retry };
+    if (result.status === 'failed') return { ...result, isRetrying: isFetching, retry: retryRequest };
     chapters.push(result.data);
   }
   return { status: 'loaded', data: chapters };

@@ -26,7 +26,7 @@ export function useOnlineTranslations(): OnlineTranslations {
     enabled: isEnabled && isOnline,
   });
 
-  function retry(): void {
+  function retryRequest(): void {
     void refetch({ cancelRefetch: false });
   }
 
@@ -35,7 +35,7 @@ export function useOnlineTranslations(): OnlineTranslations {
   return match(data)
     .returnType<OnlineTranslations>()
     .with(undefined, () => ({ status: 'downloading' }))
-    .with({ status: 'failed' }, (result) => ({ ...result, isRetrying: isFetching, retry }))
+    .with({ status: 'failed' }, (result) => ({ ...result, isRetrying: isFetching, retry: retryRequest }))
     .with({ status: 'loaded' }, (result) => result)
     .exhaustive();
 }

@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import { deleteHighlights, listHighlights, upsertHighlights } from '../../../src/data/highlights/highlight-store';
 

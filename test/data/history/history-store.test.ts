@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import {
   countOpenedChapters,

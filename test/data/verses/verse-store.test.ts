@@ -1,5 +1,3 @@
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
-
 import { openNodeDatabase } from '../../../scripts/node-database';
 import { getChapter, getLastVerseNumber, listVerses, listVersesInRanges } from '../../../src/data/verses/verse-store';
 import { getChapterRange, getSingleVerseRange } from '../../../src/domain/verse-id';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { getAnnotationRange, getVerseIndex } from '../../../src/domain/reader/chapter-verses';
 
 const ROMANS_14 = { bookId: 45, chapter: 14 };

@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { parseReaderRoute } from '../../../src/domain/reader/reader-route';
 
 const JOHN_3 = { bookId: '43', chapter: '3' };

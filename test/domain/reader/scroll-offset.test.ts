@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { getRevealOffset } from '../../../src/domain/reader/scroll-offset';
 
 const VIEWPORT = { top: 1000, height: 400 };

@@ -1,8 +1,6 @@
 // Evaluates a compiled widget layout as the widget extension does: in a context that holds only the runtime's globals.
 import vm from 'node:vm';
 
-import { jest } from '@jest/globals';
-
 export interface SwiftUiNode {
   type: string;
   props: { text?: string; modifiers?: object[]; children?: SwiftUiNode | SwiftUiNode[] };

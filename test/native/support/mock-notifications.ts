@@ -1,5 +1,4 @@
 // The subset of expo-notifications that src/native uses. The package's entry point needs native modules and cannot load.
-import { jest } from '@jest/globals';
 
 export { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';

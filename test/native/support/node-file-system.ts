@@ -6,8 +6,6 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { afterEach, beforeEach } from '@jest/globals';
-
 const ROOT_DIRECTORY = fs.mkdtempSync(path.join(os.tmpdir(), 'scripture-study-'));
 
 beforeEach(() => {

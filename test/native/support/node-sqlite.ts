@@ -1,7 +1,6 @@
 // The subset of expo-sqlite that src/native uses, on better-sqlite3.
 import path from 'node:path';
 
-import { jest } from '@jest/globals';
 import BetterSqlite3 from 'better-sqlite3';
 
 import { resolveTestPath } from './node-file-system';

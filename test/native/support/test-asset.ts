@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { Asset } from 'expo-asset';
 
 import { File, writeTestFile } from './node-file-system';

@@ -1,4 +1,3 @@
-import { afterAll, describe, expect, it } from '@jest/globals';
 import BetterSqlite3 from 'better-sqlite3';
 
 import { BIBLE_DATABASE_PATH } from '../../../scripts/paths';

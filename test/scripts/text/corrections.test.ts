@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { applyCorrections } from '../../../scripts/database/text/corrections';
 import { parseOsisVerse } from '../../../scripts/database/text/table-file';
 

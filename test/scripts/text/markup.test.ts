@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { normalizeDashes, parseMarkup } from '../../../scripts/database/text/markup';
 
 describe('normalizeDashes', () => {

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { range } from 'es-toolkit';
 
 import { computeParagraphStarts } from '../../../scripts/database/text/paragraph-layout';

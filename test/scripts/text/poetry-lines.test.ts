@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { collectCommonWords, listCapitals } from '../../../scripts/database/text/capitals';
 import { computeLineOffsets } from '../../../scripts/database/text/poetry-lines';
 

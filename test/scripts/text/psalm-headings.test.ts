@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { extractLetterHeadings, extractPsalmTitles } from '../../../scripts/database/text/psalm-headings';
 
 describe('extractPsalmTitles', () => {

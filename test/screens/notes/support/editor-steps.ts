@@ -9,7 +9,7 @@ import { createTestServices, type TestServices } from '../../../support/test-ser
 
 export const JOHN_3_16 = 43_003_016;
 export const NOTE_PATH = '/note/43003016';
-export const ENTRY_DATE = '2027-01-09';
+const ENTRY_DATE = '2027-01-09';
 export const ENTRY_PATH = '/reflection/2027-01-09';
 
 export async function renderNoteEditor(savedText = '') {
