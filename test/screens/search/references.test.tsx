@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { searchFor } from './search-support';
-import { pressButton } from '../../support/interactions';
+import { pressButton, runAction } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 beforeEach(() => renderApp());
@@ -39,4 +39,17 @@ it.each([
   await pressButton(cardText);
 
   expect(screen).toHavePathnameWithParams(expectedPath);
+});
+
+it('opens one screen on a double tap', async () => {
+  await searchFor('Psalm 23');
+  const card = screen.getByRole('button', { name: 'Psalm 23' });
+
+  await runAction(() => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/');
 });

@@ -19,7 +19,7 @@ export interface ReferenceCardProps extends PropsWithChildren {
 export function ReferenceCard({ title, linkLabel, path, children }: ReferenceCardProps): ReactElement {
   useAnnouncement(title);
   return (
-    <TouchableCard onPress={() => router.push(path)} style={styles.card}>
+    <TouchableCard onPress={() => router.navigate(path)} style={styles.card}>
       <AppText variant="heading" style={styles.title}>
         {title}
       </AppText>
