@@ -1,7 +1,7 @@
 // The package's CommonJS build redeclares `module`, so it exports nothing under Metro.
 import { bcv_parser as BcvParser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
 import * as englishLanguage from 'bible-passage-reference-parser/esm/lang/en.js';
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 import { BOOKS, getBook, type Book } from './books';
 import { formatCount } from './count-format';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getBook, TESTAMENT_NAMES } from './books';
 import { listFilteredBookIds, type SearchFilter } from './search/search-request';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { ChapterRequest, TranslationVerse } from './translation-contract';
 import type { Chapter, ChapterVerse } from './verse';

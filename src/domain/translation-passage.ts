@@ -1,4 +1,6 @@
-import { groupBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { formatChapterReference, formatSelectionReference } from './reference-format';
 import { buildChapterRequestPath, type ChapterRequest } from './translation-contract';

@@ -1,5 +1,5 @@
-import { TimeoutError } from 'es-toolkit/error';
-import { withTimeout } from 'es-toolkit/promise';
+import { TimeoutError } from 'es-toolkit/error/TimeoutError';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { z } from 'zod';
 
 import { TranslationSourceError, type TranslationSource } from './translation-source';

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { clamp, round } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type AccessibilityActionEvent, type ViewProps } from 'react-native';
 

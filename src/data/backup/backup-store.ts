@@ -1,5 +1,5 @@
-import { differenceWith } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ProgressListener } from './progress';
 import { readUserRecords } from './read-user-records';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { createStepTracker, type ProgressListener } from './progress';
 import type { UserRecords } from '../../domain/backup/user-records';

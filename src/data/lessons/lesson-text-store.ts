@@ -1,4 +1,4 @@
-import { zipWith } from 'es-toolkit/array';
+import { zipWith } from 'es-toolkit/array/zipWith';
 
 import { getLesson } from './lesson-store';
 import type { Handout } from '../../domain/lessons/handout-text';

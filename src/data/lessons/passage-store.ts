@@ -1,4 +1,5 @@
-import { differenceBy, uniqBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { reorderPassages, type LessonPassage } from '../../domain/lessons/lesson';
 import { mergeTexts } from '../../domain/notes/merge-texts';

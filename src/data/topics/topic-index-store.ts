@@ -1,4 +1,5 @@
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildTopicPath, type TopicSummary } from '../../domain/topics/topic';
 import { getTopicKey, getTopicSlug, listQueryKeys } from '../../domain/topics/topic-key';

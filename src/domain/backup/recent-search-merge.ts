@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { RecentSearchRecord } from './user-records';
 import { MAX_RECENT_SEARCH_COUNT } from '../recent-search';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { mergeLessons } from './lesson-merge';
 import { mergeRecentSearches } from './recent-search-merge';

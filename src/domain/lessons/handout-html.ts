@@ -1,4 +1,4 @@
-import { escape as escapeHtml } from 'es-toolkit/string';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 
 import { formatVerseLabel, HANDOUT_CREDIT, type Handout } from './handout-text';
 import type { PassageWithVerses } from './lesson';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { ChapterVerse } from '../verse';
 import type { VerseRange } from '../verse-id';

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
 const NONSPACING_MARK = /\p{Mn}/gu;

@@ -1,5 +1,6 @@
-import { takeRightWhile, takeWhile } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Shorter names, such as "No" and "So", would show a topic card while a longer word is being typed. */
 const MIN_QUERY_KEY_LENGTH = 3;

@@ -1,4 +1,5 @@
-import { union, xor } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
+import { xor } from 'es-toolkit/array/xor';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { ChapterVerse } from '../../domain/verse';

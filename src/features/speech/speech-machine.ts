@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { assign, emit, setup } from 'xstate';
 
 import { checkVoice, holdWakeLock, speakUtterance, type UtteranceEvent } from './speech-actors';

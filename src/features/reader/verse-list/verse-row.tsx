@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
