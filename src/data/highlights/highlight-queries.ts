@@ -1,23 +1,13 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { deleteHighlights, listHighlights, upsertHighlights, type VerseHighlight } from './highlight-store';
+import { deleteHighlights, upsertHighlights } from './highlight-store';
 import type { HighlightColor } from '../../domain/annotations';
-import type { VerseRange } from '../../domain/verse-id';
 import { useServices } from '../../services/services-context';
 
 interface HighlightChange {
   verseIds: readonly number[];
   /** Null deletes the highlights. */
   color: HighlightColor | null;
-}
-
-export function useHighlights(range: VerseRange): UseQueryResult<VerseHighlight[]> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['highlights', 'range', range],
-    queryFn: () => listHighlights(database, range),
-    meta: { readTables: ['highlights'] },
-  });
 }
 
 export function useSetHighlights(): UseMutationResult<void, Error, HighlightChange> {

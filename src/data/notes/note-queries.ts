@@ -1,8 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { getNote, listNoteVerseIds, restoreNote, saveNote } from './note-store';
+import { getNote, restoreNote, saveNote } from './note-store';
 import type { Note } from '../../domain/notes/note';
-import type { VerseRange } from '../../domain/verse-id';
 import { useServices } from '../../services/services-context';
 
 export function useNote(verseId: number): UseQueryResult<Note | null> {
@@ -10,15 +9,6 @@ export function useNote(verseId: number): UseQueryResult<Note | null> {
   return useQuery({
     queryKey: ['notes', 'verse', verseId],
     queryFn: () => getNote(database, verseId),
-    meta: { readTables: ['notes'] },
-  });
-}
-
-export function useNoteVerseIds(range: VerseRange): UseQueryResult<number[]> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['notes', 'range', range],
-    queryFn: () => listNoteVerseIds(database, range),
     meta: { readTables: ['notes'] },
   });
 }

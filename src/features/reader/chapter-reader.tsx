@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChapterControls } from './chapter-controls';
-import { FloatingToolbar, useToolbarHeight } from './floating-toolbar';
+import { useToolbarHeight } from './floating-toolbar';
 import { ReaderHeader } from './reader-header';
-import { useChapterAnnotations } from './use-chapter-annotations';
+import { ReaderToolbar } from './reader-toolbar';
 import { useHistoryRecording } from './use-history-recording';
 import { usePositionTracker } from './use-position-tracker';
 import { useReplaceChapter } from './use-replace-chapter';
@@ -12,6 +11,7 @@ import { useVerseSelection } from './use-verse-selection';
 import { VerseActionsSheet } from './verse-actions/verse-actions-sheet';
 import { useIsFlashActive } from './verse-list/verse-flash';
 import { VerseList } from './verse-list/verse-list';
+import { useChapterAnnotations } from '../../data/annotations/use-chapter-annotations';
 import { useDisplayedChapter } from '../../data/translations/use-displayed-chapter';
 import { useBundledChapter } from '../../data/verses/verse-queries';
 import { getAnnotationRange } from '../../domain/reader/chapter-verses';
@@ -21,7 +21,7 @@ import { containsVerse, decodeVerseId, getChapterRange } from '../../domain/vers
 import { getTranslationChapterLocation } from '../../domain/versification';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
-import { SpeechControls, useSpeechPlayback } from '../speech';
+import { useSpeechPlayback } from '../speech';
 import { RenumberingBanner, TranslationFallbackBanner } from '../translations';
 
 /** The Reader for one `route`, which must not change while it is mounted. */
@@ -50,14 +50,17 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const bottomPadding = Math.max(toolbarHeight, sheetHeight);
 
-  function keepTopVerseInView(translationId: string): void {
-    const topVerseId = position.getTopVerseId();
-    const topVerseChapter = getTranslationChapterLocation(translationId, topVerseId).chapter;
-    const routeChapter = getTranslationChapterLocation(translationId, startVerseId).chapter;
-    if (topVerseChapter === routeChapter) return;
-    const topLocation = decodeVerseId(topVerseId);
-    replaceChapter(topLocation, topLocation.verse);
-  }
+  const keepTopVerseInView = useCallback(
+    (translationId: string) => {
+      const topVerseId = position.getTopVerseId();
+      const topVerseChapter = getTranslationChapterLocation(translationId, topVerseId).chapter;
+      const routeChapter = getTranslationChapterLocation(translationId, startVerseId).chapter;
+      if (topVerseChapter === routeChapter) return;
+      const topLocation = decodeVerseId(topVerseId);
+      replaceChapter(topLocation, topLocation.verse);
+    },
+    [position, startVerseId, replaceChapter],
+  );
 
   if (hasStartVerse === false) {
     return <NotFoundScreen message={`${formatChapterReference(location)} doesn’t have that verse.`} />;
@@ -98,13 +101,7 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
           />
         </>
       )}
-      <FloatingToolbar>
-        {playback.status === 'idle' ? (
-          <ChapterControls location={location} onListenPress={() => playback.playFromVerse(position.getTopVerseId())} />
-        ) : (
-          <SpeechControls playback={playback} />
-        )}
-      </FloatingToolbar>
+      <ReaderToolbar bookId={location.bookId} chapter={location.chapter} playback={playback} position={position} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChapterPickerSheet } from './chapter-picker-sheet';
@@ -30,7 +30,7 @@ type SheetName = 'chapter-picker' | 'text-settings';
 const FULL_REFERENCE_MIN_WIDTH = 370;
 const NARROW_BOOK_NAME_LENGTH = 7;
 
-export function ReaderHeader({
+export const ReaderHeader = memo(function ReaderHeader({
   location,
   displayedChapter,
   onSheetOpen,
@@ -77,7 +77,7 @@ export function ReaderHeader({
       </ScreenHeader>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   textButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

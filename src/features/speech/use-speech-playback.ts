@@ -75,7 +75,10 @@ export function useSpeechPlayback(verses: readonly SpokenVerse[]): SpeechPlaybac
     if (appState === 'background') commands.pausePlayback();
   });
 
-  return { status, currentVerseId, hasNextVerse, ...commands };
+  return useMemo(
+    () => ({ status, currentVerseId, hasNextVerse, ...commands }),
+    [status, currentVerseId, hasNextVerse, commands],
+  );
 }
 
 function getStatus(snapshot: SnapshotFrom<typeof speechMachine>): SpeechStatus {

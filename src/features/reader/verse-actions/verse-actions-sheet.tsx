@@ -12,6 +12,7 @@ import { ActionTile } from './action-tile';
 import { FavoriteTile } from './favorite-tile';
 import { HighlightPicker } from './highlight-picker';
 import { useCopyPassage } from './use-copy-passage';
+import type { ChapterAnnotations } from '../../../data/annotations/use-chapter-annotations';
 import { useRelatedPassageCount } from '../../../data/related-verses/related-verse-queries';
 import { isOmittedVerse } from '../../../domain/omitted-verses';
 import { buildComparePath, buildNotePath, buildRelatedVersesPath, buildStudyCardPath } from '../../../domain/routes';
@@ -23,7 +24,6 @@ import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { AddToLessonSheet } from '../../lessons';
-import type { ChapterAnnotations } from '../use-chapter-annotations';
 
 interface VerseActionsSheetProps {
   chapter: Chapter;

@@ -6,6 +6,7 @@ import { ChapterHeading } from './chapter-heading';
 import { useInitialScroll } from './use-initial-scroll';
 import { useVerseScrolling } from './use-verse-scrolling';
 import { VerseRow } from './verse-row';
+import type { ChapterAnnotations } from '../../../data/annotations/use-chapter-annotations';
 import { getVerseIndex } from '../../../domain/reader/chapter-verses';
 import type { ReaderRoute } from '../../../domain/reader/reader-route';
 import type { Chapter, ChapterVerse } from '../../../domain/verse';
@@ -13,7 +14,6 @@ import { containsVerse } from '../../../domain/verse-id';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
 import { PlanPassageFooter } from '../../plan';
 import { useReaderTypography } from '../text-settings/use-reader-typography';
-import type { ChapterAnnotations } from '../use-chapter-annotations';
 import type { PositionTracker } from '../use-position-tracker';
 import type { VerseSelection } from '../use-verse-selection';
 
