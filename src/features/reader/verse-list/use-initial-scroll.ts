@@ -6,7 +6,7 @@ import type { ChapterVerse } from '../../../domain/verse';
 
 type InitialScrollProps = Pick<
   FlashListProps<ChapterVerse>,
-  'initialScrollIndex' | 'getItemType' | 'onCommitLayoutEffect' | 'style'
+  'initialScrollIndex' | 'getItemType' | 'onCommitLayoutEffect' | 'style' | 'drawDistance' | 'onLoad'
 >;
 
 /**
@@ -21,6 +21,8 @@ type Phase = 'first-layout' | 'hidden' | 'correcting' | 'done';
 
 /** The time for which FlashList pauses its offset correction after it applies `initialScrollIndex`. */
 const OFFSET_CORRECTION_PAUSE_MS = 100;
+/** FlashList's default on a phone. It must be explicit, because an undefined `drawDistance` keeps the previous one. */
+const DRAW_DISTANCE = 250;
 
 /** Returns the FlashList props that open the list at a row. `getInitialIndex` is called once, on mount. */
 export function useInitialScroll(
@@ -29,6 +31,7 @@ export function useInitialScroll(
 ): InitialScrollProps {
   const [initialIndex] = useState(getInitialIndex);
   const [phase, setPhase] = useState<Phase>('first-layout');
+  const [hasPainted, setHasPainted] = useState(false);
 
   useEffect(() => {
     if (phase === 'hidden') return runAfterDelay(() => setPhase('correcting'), 0);
@@ -41,8 +44,12 @@ export function useInitialScroll(
   }
 
   // An initialScrollIndex of 0 would scroll the chapter heading out of view.
-  if (initialIndex === 0) return {};
+  if (initialIndex === 0) {
+    // The rows below the viewport move no visible row, so they render after the first paint.
+    return { drawDistance: hasPainted ? DRAW_DISTANCE : 0, onLoad: () => setHasPainted(true) };
+  }
   return {
+    drawDistance: DRAW_DISTANCE,
     initialScrollIndex: phase === 'first-layout' ? initialIndex : undefined,
     // FlashList estimates a row's height from the measured rows of its type, and misplaces initialScrollIndex when
     // the estimates above that row change during the first layout. A separate type keeps them constant.
