@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { RecoveryBoundary } from './recovery-boundary';
+import { useReaderPreload } from './use-reader-preload';
 import { OverlayHost } from '../../ui/overlay-host';
 import { useAppColorScheme } from '../../ui/theme';
 import { COLORS, type ColorScheme } from '../../ui/tokens';
@@ -28,6 +29,7 @@ function DeviceSync(): null {
 export function RootLayout(): ReactElement {
   const colorScheme = useAppColorScheme();
   const isMotionReduced = useReducedMotion();
+  useReaderPreload();
   return (
     <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
       <OverlayHost>
