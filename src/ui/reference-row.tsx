@@ -14,14 +14,15 @@ interface ReferenceRowProps extends PropsWithChildren {
   range: VerseRange;
   /** Returns an icon button. `style` positions it beside the reference. */
   renderAction: (style: ViewStyle) => ReactNode;
+  onPressIn?: () => void;
 }
 
 /** A list row that opens `range` in the Reader. `children` are the text under the reference. */
-export function ReferenceRow({ range, renderAction, children }: ReferenceRowProps): ReactElement {
+export function ReferenceRow({ range, renderAction, onPressIn, children }: ReferenceRowProps): ReactElement {
   return (
     <View>
       <Divider />
-      <Touchable onPress={() => router.navigate(buildRangePath(range))} style={styles.passage}>
+      <Touchable onPressIn={onPressIn} onPress={() => router.navigate(buildRangePath(range))} style={styles.passage}>
         <AppText variant="reference" style={styles.reference}>
           {formatRangeReference(range)}
         </AppText>

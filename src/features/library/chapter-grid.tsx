@@ -1,8 +1,9 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { memo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { useOpenedChapterNumbers } from '../../data/history/history-queries';
+import { usePrefetchChapter } from '../../data/verses/use-prefetch-chapter';
 import type { Book } from '../../domain/books';
 import { formatChapterReference } from '../../domain/reference-format';
 import type { ChapterLocation } from '../../domain/verse-id';
@@ -34,6 +35,7 @@ const STATUS_PRESENTATION: Record<ChapterStatus, { labelSuffix: string; textColo
 export function ChapterGrid({ book, currentChapter, onChapterPress }: ChapterGridProps): ReactElement {
   const styles = useStyles();
   const { data: openedChapterNumbers } = useOpenedChapterNumbers(book.id);
+  const prefetchChapter = usePrefetchChapter();
   const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -54,6 +56,7 @@ export function ChapterGrid({ book, currentChapter, onChapterPress }: ChapterGri
           chapter={chapter}
           status={getStatus(chapter)}
           columnCount={columnCount}
+          onPressIn={prefetchChapter}
           onPress={onChapterPress}
         />
       ))}
@@ -64,6 +67,7 @@ export function ChapterGrid({ book, currentChapter, onChapterPress }: ChapterGri
 interface ChapterCellProps extends ChapterLocation {
   status: ChapterStatus;
   columnCount: number;
+  onPressIn: (location: ChapterLocation) => void;
   onPress: (location: ChapterLocation) => void;
 }
 
@@ -72,6 +76,7 @@ const ChapterCell = memo(function ChapterCell({
   chapter,
   status,
   columnCount,
+  onPressIn,
   onPress,
 }: ChapterCellProps): ReactElement {
   const styles = useStyles();
@@ -80,6 +85,7 @@ const ChapterCell = memo(function ChapterCell({
     <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Touchable
         aria-label={`${formatChapterReference({ bookId, chapter })}${labelSuffix}`}
+        onPressIn={() => onPressIn({ bookId, chapter })}
         onPress={() => onPress({ bookId, chapter })}
         style={[styles.tile, styles[status]]}
       >
