@@ -48,6 +48,7 @@ const BARREL_IMPORTS = [
   'lucide-react-native',
   'date-fns',
   'es-toolkit',
+  'es-toolkit/array',
   '@expo-google-fonts/inter',
   '@expo-google-fonts/literata',
 ].map((name) => ({

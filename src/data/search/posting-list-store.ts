@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { TypedFastBitSet } from 'typedfastbitset';
 
 import { parseUint16Blob, parseUint32Blob } from './blob';

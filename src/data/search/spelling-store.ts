@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { AnalyzedQuery } from '../../domain/search/analyzed-query';
 import { isFunctionWord } from '../../domain/search/function-words';

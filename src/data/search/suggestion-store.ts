@@ -1,4 +1,5 @@
-import { difference, uniq } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { analyzeQuery, loadLexicon } from './lexicon-store';
 import { findMatches, listVerseResults } from './match-store';

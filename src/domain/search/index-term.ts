@@ -1,4 +1,4 @@
-import { windowed } from 'es-toolkit/array';
+import { windowed } from 'es-toolkit/array/windowed';
 
 import { getWordingLemma } from './function-words';
 

@@ -1,4 +1,6 @@
-import { minBy, uniq, zip } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { zip } from 'es-toolkit/array/zip';
 import type { TypedFastBitSet } from 'typedfastbitset';
 
 import type { IndexTerm } from './index-term';

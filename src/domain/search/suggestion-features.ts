@@ -1,4 +1,6 @@
-import { uniq, uniqBy, windowed } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { windowed } from 'es-toolkit/array/windowed';
 
 import { listIncludedEntries, type AnalyzedQuery } from './analyzed-query';
 import { getWordingLemma, isFunctionWord } from './function-words';

@@ -1,5 +1,5 @@
-import { partition } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { TypedFastBitSet } from 'typedfastbitset';
 
 import type { Feature } from './suggestion-features';
