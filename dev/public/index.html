@@ -26,6 +26,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Unlike a phone, a browser scrolls an overflow: hidden container to reveal a control, which moves the sheet. */
+      [role='dialog'],
+      [role='dialog'] > div > div {
+        overflow: clip !important;
+      }
     </style>
     <script>
       // sqlite-wasm warns that its OPFS storage is unavailable. The preview uses localStorage.
