@@ -34,9 +34,14 @@ export function useInitialScroll(
   const [hasPainted, setHasPainted] = useState(false);
 
   useEffect(() => {
-    if (phase === 'hidden') return runAfterDelay(() => setPhase('correcting'), 0);
+    function startCorrecting(): void {
+      // Reverses the outdated scroll at once. Its scroll event would make FlashList recycle the row.
+      if (listRef.current) scrollRowToTop(listRef.current, initialIndex);
+      setPhase('correcting');
+    }
+    if (phase === 'hidden') return runAfterDelay(startCorrecting, 0);
     if (phase === 'correcting') return runAfterDelay(() => setPhase('done'), OFFSET_CORRECTION_PAUSE_MS);
-  }, [phase]);
+  }, [phase, listRef, initialIndex]);
 
   function handleLayoutCommit(): void {
     if (phase === 'first-layout') setPhase('hidden');
