@@ -15,7 +15,7 @@ export function buildPrecomputedTerms(connection: BetterSqlite3.Database, terms:
     CREATE TABLE precomputed_terms (
       expression TEXT PRIMARY KEY,
       blob_id INTEGER NOT NULL,
-      is_bitmap INTEGER NOT NULL -- 1 for the 32-bit words of a bit set, 0 for 16-bit verse indexes
+      bitmap_verse_count INTEGER -- null when the blob holds 16-bit verse indexes, not the 32-bit words of a bit set
     ) WITHOUT ROWID;
   `);
   const saveBlob = createBlobWriter(connection);
@@ -24,11 +24,11 @@ export function buildPrecomputedTerms(connection: BetterSqlite3.Database, terms:
 
   for (const { term, occurrenceCount } of terms) {
     if (occurrenceCount < MIN_BITMAP_OCCURRENCE_COUNT) {
-      insertTerm.run(term.expression, saveBlob(new Uint16Array(listVerseIndexes(term))), 0);
+      insertTerm.run(term.expression, saveBlob(new Uint16Array(listVerseIndexes(term))), null);
     } else {
       const verseSet = new TypedFastBitSet(listVerseIndexes({ ...term, isRanked: false }));
       verseSet.trim();
-      insertTerm.run(term.expression, saveBlob(verseSet.words), 1);
+      insertTerm.run(term.expression, saveBlob(verseSet.words), verseSet.size());
     }
   }
 }

@@ -15,7 +15,8 @@ export function buildVerseTables(connection: BetterSqlite3.Database, corpus: rea
     CREATE INDEX search_verses_by_id ON search_verses (verse_id, popularity);
     CREATE TABLE verse_table (
       verse_ids BLOB NOT NULL, -- 32-bit integers
-      default_ranking BLOB NOT NULL -- 16-bit verse indexes
+      default_ranking BLOB NOT NULL, -- 16-bit verse indexes
+      default_ranks BLOB NOT NULL -- the 16-bit position of each verse in default_ranking
     );
   `);
   const verseIds = corpus.map(({ verseId }) => verseId);
@@ -25,8 +26,11 @@ export function buildVerseTables(connection: BetterSqlite3.Database, corpus: rea
     insertVerse.run(verseIndex, verseId, asv.words.length, popularities[verseIndex]);
   });
 
-  const columns = [new Uint32Array(verseIds), new Uint16Array(listDefaultRanking(connection))];
-  connection.prepare('INSERT INTO verse_table VALUES (?, ?)').run(columns.map(({ buffer }) => Buffer.from(buffer)));
+  const defaultRanking = new Uint16Array(listDefaultRanking(connection));
+  const defaultRanks = new Uint16Array(defaultRanking.length);
+  for (const [rank, verseIndex] of defaultRanking.entries()) defaultRanks[verseIndex] = rank;
+  const columns = [new Uint32Array(verseIds), defaultRanking, defaultRanks];
+  connection.prepare('INSERT INTO verse_table VALUES (?, ?, ?)').run(columns.map(({ buffer }) => Buffer.from(buffer)));
 }
 
 /** Orders every verse as the index rank would for a term that occurs once in each: BM25 with k1 1.2 and b 0.75. */

@@ -2,12 +2,14 @@ import { analyzeQuery } from './lexicon-store';
 import { loadPostingLists } from './posting-list-store';
 import { getVerseTable } from './verse-table-store';
 import { createHighlightTargets, type HighlightTarget } from '../../domain/search/highlights';
-import { findMatchSet, rankMatches } from '../../domain/search/match-evaluation';
+import { findMatchSet } from '../../domain/search/match-evaluation';
 import { buildMatchPlan, listPlanTerms } from '../../domain/search/match-plan';
+import { rankMatches } from '../../domain/search/match-ranking';
 import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
 import { MAX_RANKED_MATCH_COUNT, type SearchMatches, type VerseResult } from '../../domain/search/search-result';
 import { buildSnippet } from '../../domain/search/snippet';
 import { countVersesByBook, createFilterSet, getVerseId } from '../../domain/search/verse-table';
+import { countFilteredMatches } from '../../domain/search-filter';
 import type { SqlExecutor } from '../../services/database';
 import { listVerses } from '../verses/verse-store';
 
@@ -15,21 +17,23 @@ export const SEARCH_PAGE_SIZE = 30;
 
 /** Finds, counts and orders the matches in two statements. A query that is not `valid` has none. */
 export async function findMatches(executor: SqlExecutor, request: SearchRequest): Promise<SearchMatches> {
-  const query = getQueryStatus(request.query) === 'valid' ? request.query : '';
   const verseTable = await getVerseTable(executor);
-  const plan = buildMatchPlan(await analyzeQuery(executor, query));
+  const analyzedQuery = await analyzeQuery(executor, getQueryStatus(request.query) === 'valid' ? request.query : '');
+  const plan = buildMatchPlan(analyzedQuery);
   const postingLists = await loadPostingLists(executor, listPlanTerms(plan));
 
   const unfilteredSet = findMatchSet(plan, postingLists);
+  const bookCounts = countVersesByBook(verseTable, unfilteredSet);
   const matchSet = createFilterSet(verseTable, request).intersection(unfilteredSet);
   const verseIndexes =
     request.sortOrder === 'bibleOrder'
       ? matchSet.array()
-      : rankMatches(matchSet, plan, postingLists, MAX_RANKED_MATCH_COUNT);
+      : rankMatches(matchSet, plan, { postingLists, verseTable }, MAX_RANKED_MATCH_COUNT);
   return {
     request,
-    totalCount: matchSet.size(),
-    bookCounts: countVersesByBook(verseTable, unfilteredSet),
+    analyzedQuery,
+    totalCount: countFilteredMatches(bookCounts, request),
+    bookCounts,
     verseIds: verseIndexes.map((verseIndex) => getVerseId(verseTable, verseIndex)),
     highlightTargets: createHighlightTargets(plan.requiredClauses.flatMap((clause) => clause.spellings)),
   };

@@ -5,14 +5,15 @@ import { parseUint16Blob, parseUint32Blob } from './blob';
 import { getVerseTable } from './verse-table-store';
 import type { IndexTerm } from '../../domain/search/index-term';
 import type { PostingList, PostingLists } from '../../domain/search/posting-list';
-import { createVerseSet, type VerseTable } from '../../domain/search/verse-table';
+import { createVerseSet } from '../../domain/search/verse-set';
 import type { SqlExecutor } from '../../services/database';
 
 interface PostingListRow {
   expression: string;
   /** A BLOB for a precomputed term, and a JSON array of verse indexes for any other. */
   postings: Uint8Array | string;
-  isBitmap: 0 | 1 | null;
+  /** Null unless `postings` is a bit set. */
+  bitmapVerseCount: number | null;
   isRanked: 0 | 1;
 }
 
@@ -34,26 +35,27 @@ export const VERSE_INDEXES_SQL = `
 /** Loads the posting lists of `terms` in one statement: a frequent term from `precomputed_terms`, any other from FTS5. */
 export async function loadPostingLists(executor: SqlExecutor, terms: readonly IndexTerm[]): Promise<PostingLists> {
   if (terms.length === 0) return new Map();
-  const verseTable = await getVerseTable(executor);
+  const { verseIds } = await getVerseTable(executor);
   const rows = await executor.selectRows<PostingListRow>(
-    `SELECT term.value ->> 'expression' AS expression, term.value ->> 'isRanked' AS isRanked, is_bitmap AS isBitmap,
-       coalesce(bytes, ${VERSE_INDEXES_SQL}) AS postings
+    `SELECT term.value ->> 'expression' AS expression, term.value ->> 'isRanked' AS isRanked,
+       bitmap_verse_count AS bitmapVerseCount, coalesce(bytes, ${VERSE_INDEXES_SQL}) AS postings
      FROM json_each(?) AS term
      LEFT JOIN precomputed_terms ON precomputed_terms.expression = term.value ->> 'expression'
      LEFT JOIN precomputed_blobs ON precomputed_blobs.id = blob_id`,
     [JSON.stringify(uniqBy(terms, (term) => term.expression))],
   );
-  return new Map(rows.map((row) => [row.expression, parsePostingListRow(row, verseTable)]));
+  return new Map(rows.map((row) => [row.expression, parsePostingListRow(row, verseIds.length)]));
 }
 
-function parsePostingListRow({ postings, isBitmap, isRanked }: PostingListRow, verseTable: VerseTable): PostingList {
-  const { defaultRanking } = verseTable;
-  if (typeof postings !== 'string' && isBitmap) {
-    return { verseSet: TypedFastBitSet.fromWords(parseUint32Blob(postings)), rankedVerseIndexes: defaultRanking };
+function parsePostingListRow({ postings, bitmapVerseCount, isRanked }: PostingListRow, capacity: number): PostingList {
+  if (typeof postings !== 'string' && bitmapVerseCount !== null) {
+    const verseSet = TypedFastBitSet.fromWords(parseUint32Blob(postings));
+    return { verseSet, verseCount: bitmapVerseCount, ranking: null };
   }
-  const verseIndexes =
-    typeof postings === 'string' ? Uint16Array.from(JSON.parse(postings)) : parseUint16Blob(postings);
-  const verseSet = createVerseSet(verseTable);
-  verseIndexes.forEach((verseIndex) => verseSet.add(verseIndex));
-  return { verseSet, rankedVerseIndexes: isRanked ? verseIndexes : defaultRanking };
+  const verseIndexes = typeof postings === 'string' ? new Uint16Array(JSON.parse(postings)) : parseUint16Blob(postings);
+  return {
+    verseSet: createVerseSet(capacity, verseIndexes),
+    verseCount: verseIndexes.length,
+    ranking: isRanked ? verseIndexes : null,
+  };
 }

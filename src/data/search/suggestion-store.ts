@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit/array/difference';
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { analyzeQuery, loadLexicon } from './lexicon-store';
+import { loadLexicon } from './lexicon-store';
 import { findMatches, listVerseResults } from './match-store';
 import { listSimilarVerseIds } from './similar-verse-store';
 import { checkSpelling } from './spelling-store';
@@ -24,10 +24,9 @@ const NO_SUGGESTIONS: SearchSuggestions = { verses: [], correctedQuery: null, wo
 
 /** Finds what to offer beside `matches`: the ASV's own words and, with few matches, a correction and similar verses. */
 export async function findSuggestions(executor: SqlExecutor, matches: SearchMatches): Promise<SearchSuggestions> {
-  const { request } = matches;
+  const { request, analyzedQuery: typedQuery } = matches;
   if (getQueryStatus(request.query) !== 'valid' || parseReference(request.query)) return NO_SUGGESTIONS;
 
-  const typedQuery = await analyzeQuery(executor, request.query);
   if (matches.totalCount >= SUGGESTION_MATCH_THRESHOLD) {
     return { ...NO_SUGGESTIONS, wordAlternatives: listWordAlternatives(typedQuery) };
   }
@@ -37,10 +36,10 @@ export async function findSuggestions(executor: SqlExecutor, matches: SearchMatc
 
   const correctedText = replaceWords(typedQuery.text, corrections);
   const isCorrected = correctedText !== typedQuery.text;
-  const intendedQuery = isCorrected ? await analyzeQuery(executor, correctedText) : typedQuery;
   const correctedMatches = isCorrected
     ? await findMatches(executor, { ...request, query: correctedText, sortOrder: 'bestMatch' })
     : null;
+  const intendedQuery = correctedMatches?.analyzedQuery ?? typedQuery;
   const similarVerseIds = await listSimilarVerseIds(executor, intendedQuery, request);
   const verseIds = difference(uniq([...(correctedMatches?.verseIds ?? []), ...similarVerseIds]), matches.verseIds);
 

@@ -9,11 +9,15 @@ export async function getVerseTable(executor: SqlExecutor): Promise<VerseTable> 
   const cachedTable = verseTables.get(executor);
   if (cachedTable) return cachedTable;
 
-  const [row] = await executor.selectRows<{ verseIds: Uint8Array; defaultRanking: Uint8Array }>(
-    'SELECT verse_ids AS verseIds, default_ranking AS defaultRanking FROM verse_table',
+  const [row] = await executor.selectRows<Record<'verseIds' | 'defaultRanking' | 'defaultRanks', Uint8Array>>(
+    'SELECT verse_ids AS verseIds, default_ranking AS defaultRanking, default_ranks AS defaultRanks FROM verse_table',
   );
   if (!row) throw new Error('verse_table must have one row, found none');
-  const verseTable = createVerseTable(parseUint32Blob(row.verseIds), parseUint16Blob(row.defaultRanking));
+  const verseTable = createVerseTable({
+    verseIds: parseUint32Blob(row.verseIds),
+    defaultRanking: parseUint16Blob(row.defaultRanking),
+    defaultRanks: parseUint16Blob(row.defaultRanks),
+  });
   verseTables.set(executor, verseTable);
   return verseTable;
 }

@@ -1,12 +1,14 @@
-import { TypedFastBitSet } from 'typedfastbitset';
+import type { TypedFastBitSet } from 'typedfastbitset';
 
 import type { IndexTerm } from './index-term';
+import { uniteSets } from './verse-set';
 
 /** The indexes of the verses that have one `IndexTerm`. */
 export interface PostingList {
   verseSet: TypedFastBitSet;
-  /** Ordered by index rank, then canonically. It can also hold verses that are not in `verseSet`. */
-  rankedVerseIndexes: Uint16Array;
+  verseCount: number;
+  /** The members of `verseSet` by index rank, then canonically. Null for a term that takes the default ranking. */
+  ranking: Uint16Array | null;
 }
 
 /** Posting lists by `IndexTerm.expression`. */
@@ -21,17 +23,4 @@ export function getPostingList({ expression }: IndexTerm, postingLists: PostingL
 /** Returns the verses that have any of `terms`. */
 export function uniteTerms(terms: readonly IndexTerm[], postingLists: PostingLists): TypedFastBitSet {
   return uniteSets(terms.map((term) => getPostingList(term, postingLists).verseSet));
-}
-
-export function uniteSets([firstSet, ...otherSets]: readonly TypedFastBitSet[]): TypedFastBitSet {
-  const union = firstSet?.clone() ?? new TypedFastBitSet();
-  for (const verseSet of otherSets) union.union(verseSet);
-  return union;
-}
-
-/** Returns an empty set when there is no `firstSet`. */
-export function intersectSets([firstSet, ...otherSets]: readonly TypedFastBitSet[]): TypedFastBitSet {
-  const intersection = firstSet?.clone() ?? new TypedFastBitSet();
-  for (const verseSet of otherSets) intersection.intersection(verseSet);
-  return intersection;
 }

@@ -1,3 +1,4 @@
+import type { AnalyzedQuery } from './analyzed-query';
 import type { HighlightTarget } from './highlights';
 import type { SearchRequest } from './search-request';
 import type { Snippet } from './snippet';
@@ -12,6 +13,7 @@ export const MAX_SUGGESTION_COUNT = 10;
 
 export interface SearchMatches {
   request: SearchRequest;
+  analyzedQuery: AnalyzedQuery;
   /** The number of matches that pass the filter. It can exceed the length of `verseIds`. */
   totalCount: number;
   /** The number of matches in each book, at index `bookId - 1`. It ignores the filter. */

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array/partition';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { TypedFastBitSet } from 'typedfastbitset';
+import type { TypedFastBitSet } from 'typedfastbitset';
 
 import type { Feature } from './suggestion-features';
 
@@ -60,15 +60,17 @@ export function findCandidates(
   allowedSet: TypedFastBitSet,
 ): Candidate[] {
   const [wordFeatures, orderFeatures] = partition(features, ({ kind }) => kind === 'word' || kind === 'functionWord');
-  const { scores, matchedSet } = scoreWords(wordFeatures, matches);
+  const { scores, matchedVerseIndexes } = scoreWords(wordFeatures, matches);
 
   const totalScore = sumBy(wordFeatures, (feature) => getFeatureScore(feature, matches));
-  const getCoverage = (verseIndex: number): number => (scores[verseIndex] ?? 0) / totalScore;
-  const allowedVerseIndexes = matchedSet.intersection(allowedSet).array();
-  const verseIndexes = allowedVerseIndexes.filter((verseIndex) => getCoverage(verseIndex) >= MIN_CANDIDATE_COVERAGE);
-  if (verseIndexes.every((verseIndex) => getCoverage(verseIndex) < MIN_BEST_COVERAGE)) return [];
+  const verseIndexes = matchedVerseIndexes.filter(
+    (verseIndex) => (scores[verseIndex] ?? 0) >= MIN_CANDIDATE_COVERAGE * totalScore && allowedSet.has(verseIndex),
+  );
+  if (verseIndexes.every((verseIndex) => (scores[verseIndex] ?? 0) < MIN_BEST_COVERAGE * totalScore)) return [];
 
-  for (const feature of orderFeatures) addCredit(scores, createTypedCredit(feature, matches), new TypedFastBitSet());
+  for (const feature of orderFeatures) {
+    addCredit(scores, createTypedCredit(feature, matches), new Uint8Array(matches.verseCount));
+  }
   return verseIndexes
     .map((verseIndex) => ({ verseIndex, score: scores[verseIndex] ?? 0 }))
     .sort(compareCandidates)
@@ -87,20 +89,22 @@ export function rankCandidates(candidates: readonly (Candidate & VerseStatistics
   return rankedCandidates.filter(({ score }) => score >= minScore).map(({ verseIndex }) => verseIndex);
 }
 
-/** `scores` is by verse index. `matchedSet` leaves out the verses that have a word only in a neighbor. */
+/** `scores` is by verse index. `matchedVerseIndexes` leaves out the verses that have a word only in a neighbor. */
 function scoreWords(
   wordFeatures: readonly Feature[],
   matches: FeatureMatches,
-): { scores: Float32Array; matchedSet: TypedFastBitSet } {
+): { scores: Float32Array; matchedVerseIndexes: number[] } {
   const scores = new Float32Array(matches.verseCount);
-  const matchedSet = new TypedFastBitSet();
-  for (const feature of wordFeatures) {
-    const creditedSet = new TypedFastBitSet();
-    for (const credit of listCredits(feature, matches)) addCredit(scores, credit, creditedSet);
-    matchedSet.union(creditedSet);
-    if (feature.kind === 'word') addCredit(scores, createNeighborCredit(feature, matches), creditedSet);
+  const matchedVerseIndexes: number[] = [];
+  const creditedFlagLists = wordFeatures.map((feature) => {
+    const creditedFlags = new Uint8Array(matches.verseCount);
+    for (const credit of listCredits(feature, matches)) addCredit(scores, credit, creditedFlags, matchedVerseIndexes);
+    return { feature, creditedFlags };
+  });
+  for (const { feature, creditedFlags } of creditedFlagLists) {
+    if (feature.kind === 'word') addCredit(scores, createNeighborCredit(feature, matches), creditedFlags);
   }
-  return { scores, matchedSet };
+  return { scores, matchedVerseIndexes };
 }
 
 /** Returns the credits for the typed wording and for each related word, highest first. */
@@ -128,13 +132,22 @@ function createNeighborCredit(feature: Feature, matches: FeatureMatches): Credit
   return { verseIndexes, score: NEIGHBOR_WEIGHT * getFeatureScore(feature, matches) };
 }
 
-/** Credits each verse that is not yet in `creditedSet`, so that a feature counts once. */
-function addCredit(scores: Float32Array, { verseIndexes, score }: Credit, creditedSet: TypedFastBitSet): void {
+/**
+ * Credits each verse that `creditedFlags` does not yet mark, so that a feature counts once.
+ * Appends each verse that had no score to `newVerseIndexes`.
+ */
+function addCredit(
+  scores: Float32Array,
+  { verseIndexes, score }: Credit,
+  creditedFlags: Uint8Array,
+  newVerseIndexes: number[] = [],
+): void {
   for (const verseIndex of verseIndexes) {
-    // `checkedAdd` would do both steps, but in typedfastbitset 0.8.0 it loses the bit when the set grows.
-    if (creditedSet.has(verseIndex)) continue;
-    creditedSet.add(verseIndex);
-    scores[verseIndex] = (scores[verseIndex] ?? 0) + score;
+    if (creditedFlags[verseIndex]) continue;
+    creditedFlags[verseIndex] = 1;
+    const previousScore = scores[verseIndex] ?? 0;
+    if (previousScore === 0) newVerseIndexes.push(verseIndex);
+    scores[verseIndex] = previousScore + score;
   }
 }
 
