@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from './app-text';
-import { Divider } from './divider';
+import { createStylesHook } from './theme';
 import { MIN_TOUCH_SIZE } from './tokens';
 import { Touchable } from './touchable';
 import { formatRangeReference } from '../domain/reference-format';
@@ -19,9 +19,9 @@ interface ReferenceRowProps extends PropsWithChildren {
 
 /** A list row that opens `range` in the Reader. `children` are the text under the reference. */
 export function ReferenceRow({ range, renderAction, onPressIn, children }: ReferenceRowProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View>
-      <Divider />
+    <View style={styles.row}>
       <Touchable onPressIn={onPressIn} onPress={() => router.navigate(buildRangePath(range))} style={styles.passage}>
         <AppText variant="reference" style={styles.reference}>
           {formatRangeReference(range)}
@@ -33,8 +33,9 @@ export function ReferenceRow({ range, renderAction, onPressIn, children }: Refer
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
+  row: { borderTopWidth: 1, borderColor: colors.border },
   passage: { gap: 4, paddingVertical: 14 },
   reference: { marginRight: MIN_TOUCH_SIZE },
-  action: { position: 'absolute', top: 2, right: 0, alignItems: 'flex-end' },
-});
+  action: { position: 'absolute', top: 1, right: 0, alignItems: 'flex-end' },
+}));

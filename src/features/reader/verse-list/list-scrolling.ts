@@ -11,7 +11,7 @@ export type VerseListHandle = FlashListRef<ChapterVerse>;
 
 /** A row with less than this height in the viewport shows no whole line of text. */
 const MIN_VISIBLE_HEIGHT = 32;
-const ROUNDING_TOLERANCE = 1;
+export const ROUNDING_TOLERANCE = 1;
 
 function getRowBounds(list: VerseListHandle, index: number): VerticalBounds | null {
   const layout = list.getLayout(index);

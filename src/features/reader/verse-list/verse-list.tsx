@@ -11,6 +11,7 @@ import { getVerseIndex } from '../../../domain/reader/chapter-verses';
 import type { ReaderRoute } from '../../../domain/reader/reader-route';
 import type { Chapter, ChapterVerse } from '../../../domain/verse';
 import { containsVerse } from '../../../domain/verse-id';
+import { SINGLE_BATCH_LAYOUT } from '../../../ui/list-layout';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
 import { PlanPassageFooter } from '../../plan';
 import { useReaderTypography } from '../text-settings/use-reader-typography';
@@ -59,9 +60,7 @@ export const VerseList = memo(function VerseList({
     flashedVerseId,
     obscuredHeight,
   });
-  const initialScrollProps = useInitialScroll(scrollingProps.ref, () =>
-    getVerseIndex(verses, position.getTopVerseId()),
-  );
+  const initialScrollProps = useInitialScroll(() => getVerseIndex(verses, position.getTopVerseId()));
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
   const lastPlanVerse = planPassage && verses.findLast(({ id }) => containsVerse(planPassage.range, id));
 
@@ -97,6 +96,7 @@ export const VerseList = memo(function VerseList({
       {...scrollingProps}
       testID="verse-list"
       data={verses}
+      overrideProps={SINGLE_BATCH_LAYOUT}
       keyExtractor={getVerseKey}
       renderItem={renderVerse}
       ListHeaderComponent={<ChapterHeading chapter={chapter} typography={typography} />}

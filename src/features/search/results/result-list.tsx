@@ -7,6 +7,7 @@ import { ResultHeader } from './result-header';
 import { ResultRow } from './result-row';
 import { useScrollReset } from './use-scroll-reset';
 import type { VerseResult } from '../../../domain/search/search-result';
+import { SINGLE_BATCH_LAYOUT } from '../../../ui/list-layout';
 import { useContentPadding } from '../../../ui/screen-scroll-view';
 import type { SearchActions } from '../use-search-form';
 import type { SearchResponse } from '../use-search-state';
@@ -18,8 +19,8 @@ interface ResultListProps {
   onOpenBookPicker: () => void;
 }
 
-/** Until the first scroll, a search renders about one row more than fits on the screen. */
-const INITIAL_DRAW_DISTANCE = 50;
+/** Until the first scroll, a search renders only the visible rows. */
+const INITIAL_DRAW_DISTANCE = 0;
 const SCROLLING_DRAW_DISTANCE = 400;
 
 export const ResultList = memo(function ResultList({
@@ -39,6 +40,7 @@ export const ResultList = memo(function ResultList({
       testID="search-results"
       data={verses}
       renderItem={renderResult}
+      overrideProps={SINGLE_BATCH_LAYOUT}
       ListHeaderComponent={<ResultHeader response={response} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
       ListFooterComponent={hasNextPage ? null : <ResultFooter response={response} actions={actions} />}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
