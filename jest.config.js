@@ -4,7 +4,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 // These packages are ES modules, so they join the preset's list of packages that Babel transforms.
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(lucide-react-native|bible-passage-reference-parser|'),
+  pattern.replace('(?!(', '(?!(@shopify/flash-list|lucide-react-native|bible-passage-reference-parser|'),
 );
 
 // Workers inherit the time zone. This one has daylight saving time and a negative UTC offset, which expose date errors.

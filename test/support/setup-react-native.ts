@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 import failOnConsole from 'jest-fail-on-console';
@@ -24,11 +25,3 @@ jest.mock('react-native-reanimated/mock', () => ({
   useComposedEventHandler: () => () => {},
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
-
-// FlashList 2.0.2 ships a jestSetup that refers to a removed export, so only its measurements are mocked.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
