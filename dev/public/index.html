@@ -24,7 +24,9 @@
       /* A phone keeps the layout of a covered screen. With display: none, its lists would lose their position. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        opacity: 0;
+        pointer-events: none;
       }
       /* Unlike a phone, a browser scrolls an overflow: hidden container to reveal a control, which moves the sheet. */
       [role='dialog'],

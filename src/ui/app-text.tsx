@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useColors } from './theme';
+import { createStylesHook } from './theme';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from './tokens';
 
 interface AppTextProps extends TextProps {
@@ -20,13 +21,16 @@ const VARIANT_COLORS: Partial<Record<TextVariant, ColorName>> = {
 const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const colorName = color ?? VARIANT_COLORS[variant] ?? 'text';
   return (
     <Text
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
-      style={[TYPOGRAPHY[variant], { color: colors[colorName] }, style]}
+      style={[variantStyles[variant], colorStyles[colorName], style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const useColorStyles = createStylesHook((colors) => mapValues(colors, (color) => ({ color })));

@@ -124,6 +124,18 @@ test('keeps the top verse when the text size changes', async ({ page }) => {
   await expectAtTopOfList(page, 100);
 });
 
+for (const [name, viewport] of Object.entries({ wider: { width: 844, height: 390 }, narrower: SMALL_PHONE })) {
+  test(`keeps the top verse when the window becomes ${name}`, async ({ page }) => {
+    await page.goto('/read/44/8?verse=31');
+    await expect(getVerse(page, 30)).toBeAttached();
+
+    await page.setViewportSize(viewport);
+
+    await expect(page.getByTestId('verse-flash')).toHaveCount(0);
+    await expectAtTopOfList(page, 31);
+  });
+}
+
 test('keeps the top verse after a return from the Note Editor', async ({ page }) => {
   await page.goto('/read/19/119?verse=100');
   await openVerseActions(page, 101);

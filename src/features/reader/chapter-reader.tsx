@@ -21,11 +21,16 @@ import { containsVerse, decodeVerseId, getChapterRange } from '../../domain/vers
 import { getTranslationChapterLocation } from '../../domain/versification';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
-import { useSpeechPlayback } from '../speech';
 import { RenumberingBanner, TranslationFallbackBanner } from '../translations';
 
-/** The Reader for one `route`, which must not change while it is mounted. */
-export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
+interface ChapterReaderProps {
+  /** Only its value when the component mounts applies. */
+  initialRoute: ReaderRoute;
+  isToolbarVisible: boolean;
+}
+
+export function ChapterReader({ initialRoute, isToolbarVisible }: ChapterReaderProps): ReactElement {
+  const [route] = useState(initialRoute);
   // The route uses the bundled numbering. A translation can reorder its verses or print them in another chapter.
   const { targetRange } = route;
   const { startVerseId } = targetRange ?? getChapterRange(route.location);
@@ -39,7 +44,7 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
   const isTextVisible = hasStartVerse === true && chapter !== undefined && annotations !== undefined;
 
   const selection = useVerseSelection(verses);
-  const playback = useSpeechPlayback(verses);
+  const [spokenVerseId, setSpokenVerseId] = useState<number | null>(null);
   const position = usePositionTracker(targetVerse?.id ?? startVerseId, isTextVisible);
   const isFlashActive = useIsFlashActive(isTextVisible);
   const replaceChapter = useReplaceChapter();
@@ -87,7 +92,7 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
             annotations={annotations}
             selection={selection}
             position={position}
-            spokenVerseId={playback.currentVerseId}
+            spokenVerseId={spokenVerseId}
             flashedVerseId={isFlashActive && targetVerse ? targetVerse.id : null}
             obscuredHeight={selection.selectedVerses.length > 0 ? bottomPadding : toolbarHeight}
             bottomPadding={bottomPadding}
@@ -101,7 +106,15 @@ export function ChapterReader({ route }: { route: ReaderRoute }): ReactElement {
           />
         </>
       )}
-      <ReaderToolbar bookId={location.bookId} chapter={location.chapter} playback={playback} position={position} />
+      {isToolbarVisible && (
+        <ReaderToolbar
+          bookId={location.bookId}
+          chapter={location.chapter}
+          verses={verses}
+          position={position}
+          onSpokenVerseChange={setSpokenVerseId}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { useRecordHistoryEntry } from '../../data/history/history-queries';
 import type { ChapterLocation } from '../../domain/verse-id';
@@ -12,7 +12,8 @@ export function useHistoryRecording({ bookId, chapter }: ChapterLocation, transl
   const { mutate: recordHistoryEntry } = useRecordHistoryEntry();
   const recordedTranslationIdRef = useRef<string>(undefined);
   // A Reader lower in the stack also receives a change of translation, but the user has not opened it.
-  const isFocused = useIsFocused();
+  // The deferred value keeps the write from delaying the first paint of the text.
+  const isFocused = useDeferredValue(useIsFocused(), false);
 
   useEffect(() => {
     if (!isFocused || translationId === undefined || translationId === recordedTranslationIdRef.current) return;
