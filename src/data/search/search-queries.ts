@@ -2,27 +2,39 @@ import {
   skipToken,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 
 import { findMatches, listMatchPage, SEARCH_PAGE_SIZE } from './match-store';
 import { findSuggestions } from './suggestion-store';
-import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
+import { getQueryStatus, NO_SEARCH_FILTER, type SearchRequest } from '../../domain/search/search-request';
 import type { SearchMatches, SearchSuggestions, VerseResult } from '../../domain/search/search-result';
+import type { TopicSummary } from '../../domain/topics/topic';
 import type { SqlExecutor } from '../../services/database';
 import { useServices } from '../../services/services-context';
+import { resolveReference, type ReferenceResult } from '../references/reference-store';
+import { findTopicForQuery } from '../topics/topic-index-store';
 
-export interface SearchResults extends SearchMatches {
+/** What a search shows above its first match. */
+interface SearchOverview {
+  matches: SearchMatches;
+  /** Null when the query names no passage. */
+  reference: ReferenceResult | null;
+  /** Null when the query names no topic. */
+  topic: TopicSummary | null;
+}
+
+export interface SearchResults extends SearchOverview {
   /** The verses of the pages loaded so far. */
   verses: VerseResult[];
-  /** True when `totalCount` exceeds the number of verses that the sort order lists. */
-  isCapped: boolean;
 }
 
 interface PageCursor {
-  matches: SearchMatches;
+  overview: SearchOverview;
   offset: number;
 }
 
@@ -32,6 +44,8 @@ interface ResultPage extends PageCursor {
 
 /** Typing leaves one cache entry for each pause, so unused entries are dropped early. */
 const SEARCH_CACHE_TIME_MS = 30_000;
+
+const WARM_UP_REQUEST: SearchRequest = { ...NO_SEARCH_FILTER, query: 'thy word', sortOrder: 'bestMatch' };
 
 /**
  * Runs `request`, and pages through its matches with `fetchNextPage`. `data` is undefined while the query is not
@@ -45,39 +59,63 @@ export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     select: mergePages,
+    // Two searches share no rows, and comparing them would visit every verse id.
+    structuralSharing: false,
     enabled: getQueryStatus(request.query) === 'valid',
-    staleTime: Infinity,
     gcTime: SEARCH_CACHE_TIME_MS,
   });
 }
 
-/** Pass the `data` of `useSearchResults`, so that suggestions start after the first page and never delay it. */
+/** The query starts in the render after `matches` arrive, so that it does not delay their first paint. */
 export function useSearchSuggestions(matches: SearchMatches | undefined): UseQueryResult<SearchSuggestions> {
   const { database } = useServices();
+  const areMatchesRendered = useDeferredValue(matches) === matches;
   return useQuery({
     queryKey: ['bible', 'search', 'suggestions', matches?.request],
-    queryFn: matches ? () => findSuggestions(database, matches) : skipToken,
-    staleTime: Infinity,
+    queryFn: matches && areMatchesRendered ? () => findSuggestions(database, matches) : skipToken,
     gcTime: SEARCH_CACHE_TIME_MS,
   });
+}
+
+/**
+ * Returns a function that runs one search after launch and discards it. The user's first search then finds the verse
+ * table in memory and the index's upper pages in SQLite's cache.
+ */
+export function useSearchWarmUp(): () => void {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return function warmUpSearch() {
+    const query = queryClient.query({
+      queryKey: ['bible', 'search', 'warm-up'],
+      queryFn: () => loadPage(database, WARM_UP_REQUEST, null).then(() => null),
+      gcTime: Infinity,
+    });
+    // The user's search reports a failed statement.
+    void Promise.allSettled([query]);
+  };
+}
+
+async function loadOverview(executor: SqlExecutor, request: SearchRequest): Promise<SearchOverview> {
+  const [matches, reference, topic] = await Promise.all([
+    findMatches(executor, request),
+    resolveReference(executor, request.query),
+    findTopicForQuery(executor, request.query),
+  ]);
+  return { matches, reference, topic };
 }
 
 async function loadPage(executor: SqlExecutor, request: SearchRequest, cursor: PageCursor | null): Promise<ResultPage> {
-  const { matches, offset } = cursor ?? { matches: await findMatches(executor, request), offset: 0 };
-  return { matches, offset, verses: await listMatchPage(executor, matches, offset) };
+  const { overview, offset } = cursor ?? { overview: await loadOverview(executor, request), offset: 0 };
+  return { overview, offset, verses: await listMatchPage(executor, overview.matches, offset) };
 }
 
-function getNextCursor({ matches, offset }: ResultPage): PageCursor | null {
+function getNextCursor({ overview, offset }: ResultPage): PageCursor | null {
   const nextOffset = offset + SEARCH_PAGE_SIZE;
-  return nextOffset < matches.verseIds.length ? { matches, offset: nextOffset } : null;
+  return nextOffset < overview.matches.verseIds.length ? { overview, offset: nextOffset } : null;
 }
 
 function mergePages({ pages }: InfiniteData<ResultPage>): SearchResults {
-  const matches = pages[0]?.matches;
-  if (!matches) throw new Error('pages must hold at least one page');
-  return {
-    ...matches,
-    verses: pages.flatMap((page) => page.verses),
-    isCapped: matches.totalCount > matches.verseIds.length,
-  };
+  const overview = pages[0]?.overview;
+  if (!overview) throw new Error('pages must hold at least one page');
+  return { ...overview, verses: pages.flatMap((page) => page.verses) };
 }

@@ -7,13 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {
-  findTopicForQuery,
-  listFeaturedThemes,
-  listThemes,
-  listTopicsByLetter,
-  searchTopics,
-} from './topic-index-store';
+import { listFeaturedThemes, listThemes, listTopicsByLetter, searchTopics } from './topic-index-store';
 import { getTopic, getTopicPage, type TopicPage } from './topic-store';
 import type { Topic, TopicItem, TopicLocation, TopicSummary } from '../../domain/topics/topic';
 import type { SqlExecutor } from '../../services/database';
@@ -47,16 +41,6 @@ export function useFeaturedThemes(): UseQueryResult<TopicSummary[]> {
   return useQuery({
     queryKey: ['bible', 'featured-themes'],
     queryFn: () => listFeaturedThemes(database),
-  });
-}
-
-/** Keeps the previous topic while the next one loads. */
-export function useTopicForQuery(query: string): UseQueryResult<TopicSummary | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['bible', 'topic-for-query', query],
-    queryFn: () => findTopicForQuery(database, query),
-    placeholderData: keepPreviousData,
   });
 }
 

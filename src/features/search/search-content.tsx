@@ -36,8 +36,8 @@ export const SearchContent = memo(function SearchContent({
   recorder,
 }: SearchContentProps): ReactElement {
   const { state, loadNextPage } = useSearchState(request);
-  const results = state.status === 'valid' ? state.results : null;
-  useSearchRecording(recorder, results);
+  const matches = state.status === 'valid' ? state.results.matches : null;
+  useSearchRecording(recorder, matches);
   // This query stays active behind the results, so the list is current in the frame that clears the field.
   const { data: recentSearches } = useRecentSearches();
   const [isBookPickerOpen, setIsBookPickerOpen] = useState(false);
@@ -73,7 +73,7 @@ export const SearchContent = memo(function SearchContent({
       {isBookPickerOpen && (
         <BookPickerSheet
           filter={request}
-          bookCounts={results?.bookCounts ?? []}
+          bookCounts={matches?.bookCounts ?? []}
           onFilterChange={actions.setFilter}
           onClose={() => setIsBookPickerOpen(false)}
         />

@@ -1,17 +1,15 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { CollapsibleTitle } from './collapsible-title';
 import { SearchContent } from './search-content';
+import { SearchHeader } from './search-header';
 import { useSearchForm } from './use-search-form';
 import { createRecentSearchRecorder } from '../../data/recent-searches/recent-search-recorder';
 import { useServices } from '../../services/services-context';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
-import { SCREEN_MARGIN } from '../../ui/tokens';
 
-/** Renders on every keystroke, so each child other than the field is memoized. */
+/** Both children are memoized: a keystroke renders only the header, and a search only the content. */
 export function StudyScreen(): ReactElement {
   const { database } = useServices();
   const [recorder] = useState(() => createRecentSearchRecorder(database));
@@ -29,22 +27,8 @@ export function StudyScreen(): ReactElement {
 
   return (
     <Screen>
-      <View style={styles.header}>
-        {/* The title follows the text and not the field's focus, which is lost in the middle of a scroll gesture. */}
-        <CollapsibleTitle isCollapsed={text !== ''} onSearch={actions.submitText} />
-        <SearchField
-          label="Search the Bible"
-          placeholder="Word, phrase or John 3:16"
-          value={text}
-          onChangeText={actions.changeText}
-          onSubmitEditing={() => actions.submitText(text)}
-        />
-      </View>
+      <SearchHeader text={text} actions={actions} />
       <SearchContent request={request} actions={actions} recorder={recorder} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_MARGIN },
-});

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { delayQueries, listReferences, SEARCH_FIELD_LABEL, searchFor, submitSearch } from './search-support';
-import { advanceTime, enterText, pressButton } from '../../support/interactions';
+import { listRecentQueries } from '../../data/recent-searches/recent-search-support';
+import { advanceTime, enterText, pressButton, runAction } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 it('runs no statement until the text has been unchanged for 250 ms', async () => {
@@ -14,6 +15,40 @@ it('runs no statement until the text has been unchanged for 250 ms', async () =>
   await advanceTime(230);
 
   expect(driver.statements).toHaveLength(statementCount);
+});
+
+describe('focusing the field', () => {
+  function focusField() {
+    return runAction(() => fireEvent(screen.getByLabelText(SEARCH_FIELD_LABEL), 'focus'));
+  }
+
+  it('loads the verse table before the first search', async () => {
+    const services = await renderApp();
+    await focusField();
+    delayQueries(services, 'FROM verse_table', 1_000);
+
+    await searchFor('Jesus wept');
+
+    expect(listReferences()[0]).toBe('John 11:35');
+  });
+
+  it('runs no statement the second time', async () => {
+    const { driver } = await renderApp();
+    await focusField();
+    const statementCount = driver.statements.length;
+
+    await focusField();
+
+    expect(driver.statements).toHaveLength(statementCount);
+  });
+
+  it('saves no recent search', async () => {
+    const { database } = await renderApp();
+
+    await focusField();
+
+    expect(await listRecentQueries(database)).toEqual([]);
+  });
 });
 
 it('shows the results after 250 ms', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BookChart } from './book-chart';
@@ -20,7 +20,11 @@ const SORT_OPTIONS: readonly MenuOption<SortOrder>[] = [
   { value: 'bibleOrder', label: 'Bible order' },
 ];
 
-export function MatchSummary({ matches, onSortOrderChange, onChartPress }: MatchSummaryProps): ReactElement {
+export const MatchSummary = memo(function MatchSummary({
+  matches,
+  onSortOrderChange,
+  onChartPress,
+}: MatchSummaryProps): ReactElement {
   const { request, totalCount, bookCounts } = matches;
   const countText = formatCount(totalCount, 'verse');
   useAnnouncement(countText);
@@ -40,7 +44,7 @@ export function MatchSummary({ matches, onSortOrderChange, onChartPress }: Match
       <BookChart bookCounts={bookCounts} filter={request} onPress={onChartPress} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The negative margin offsets the empty top of the sort button's touch target.

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 
+import type { SearchResults } from '../../../data/search/search-queries';
 import { formatCount } from '../../../domain/count-format';
 import { NO_SEARCH_FILTER } from '../../../domain/search/search-request';
 import { countFilteredMatches, getFilterName } from '../../../domain/search-filter';
 import { Button } from '../../../ui/button';
 import { SearchMessage } from '../search-message';
 import type { SearchActions } from '../use-search-form';
-import type { SearchResponse } from '../use-search-state';
 
 interface NoMatchMessageProps {
-  response: SearchResponse;
+  results: SearchResults;
   actions: SearchActions;
 }
 
-export function NoMatchMessage({ response, actions }: NoMatchMessageProps): ReactElement {
-  const hasFilter = getFilterName(response.results.request) !== undefined;
+export function NoMatchMessage({ results, actions }: NoMatchMessageProps): ReactElement {
+  const hasFilter = getFilterName(results.matches.request) !== undefined;
   return (
-    <SearchMessage title="No verses match" message={formatExplanation(response)}>
+    <SearchMessage title="No verses match" message={formatExplanation(results)}>
       <Button
         variant="secondary"
         isCompact
@@ -28,9 +28,9 @@ export function NoMatchMessage({ response, actions }: NoMatchMessageProps): Reac
   );
 }
 
-function formatExplanation({ results, hasTopic }: SearchResponse): string {
-  const hiddenCount = countFilteredMatches(results.bookCounts, NO_SEARCH_FILTER);
+function formatExplanation({ matches, topic }: SearchResults): string {
+  const hiddenCount = countFilteredMatches(matches.bookCounts, NO_SEARCH_FILTER);
   if (hiddenCount > 0) return `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`;
-  if (hasTopic) return 'The ASV says this in other words. The topic gathers the passages about it.';
+  if (topic) return 'The ASV says this in other words. The topic gathers the passages about it.';
   return 'No verse has all of these words. The ASV may word it differently.';
 }

@@ -7,14 +7,16 @@ import { Chip } from '../../../ui/chip';
 import { MIN_TOUCH_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 
-interface QuerySuggestionsProps {
-  suggestions: SearchSuggestions;
+interface QuerySuggestionsProps extends Pick<SearchSuggestions, 'correctedQuery' | 'wordAlternatives'> {
   onSearch: (query: string) => void;
 }
 
 /** Other queries to try: the corrected spelling, and the ASV's words for modern ones. */
-export function QuerySuggestions({ suggestions, onSearch }: QuerySuggestionsProps): ReactElement | null {
-  const { correctedQuery, wordAlternatives } = suggestions;
+export function QuerySuggestions({
+  correctedQuery,
+  wordAlternatives,
+  onSearch,
+}: QuerySuggestionsProps): ReactElement | null {
   if (correctedQuery === null && wordAlternatives.length === 0) return null;
   return (
     <View>

@@ -30,9 +30,9 @@ export const ResultList = memo(function ResultList({
   onOpenBookPicker,
 }: ResultListProps): ReactElement {
   const contentPadding = useContentPadding();
-  const { request, verses, verseIds } = response.results;
-  const hasNextPage = verses.length < verseIds.length;
-  const { listKey, hasScrolled, handleScroll } = useScrollReset(request);
+  const { matches, verses } = response.results;
+  const hasNextPage = verses.length < matches.verseIds.length;
+  const { listKey, hasScrolled, handleScroll } = useScrollReset(matches.request);
   // There is no keyExtractor: rows are keyed by index, so the next search updates them in place.
   return (
     <FlashList
