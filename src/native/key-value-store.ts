@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv';
 
-import { createChangeEmitter } from './change-emitter';
+import { createChangeEmitter } from '../services/change-emitter';
 import type { KeyValueStore } from '../services/key-value-store';
 
 /** The largest memory page on iOS and Android. */

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import { createChangeEmitter } from './change-emitter';
+import { createChangeEmitter } from '../services/change-emitter';
 import type { NetworkMonitor } from '../services/network-monitor';
 
 /** Reports offline until the first state arrives. Startup does not await that query, which can take 5 s on iOS. */

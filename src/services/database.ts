@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { createChangeEmitter } from './change-emitter';
+import type { Unsubscribe } from './subscription';
+
 export type SqlValue = string | number | null;
 
 export interface StatementResult {
@@ -26,17 +29,40 @@ export interface Database extends SqliteDriver {
    * `callback` must use its `transaction` argument: a call on the `Database` would wait on the held queue forever.
    */
   runInTransaction<Result>(callback: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` whenever a statement fails with a corruption error. The statement still rejects. */
+  addCorruptionListener(listener: () => void): Unsubscribe;
+}
+
+/** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. expo-sqlite reports the result code only inside the message. */
+const CORRUPTION_PATTERN =
+  /file is not a database|database disk image is malformed|malformed database schema|vtable constructor failed|fts5: corrupt/;
+
+/** The error does not say whether the damaged file is `user.db` or the attached Bible file. */
+export function isCorruptionError(error: unknown): boolean {
+  return CORRUPTION_PATTERN.test(String(error));
 }
 
 /** Wraps `driver` in a first-in, first-out statement queue, so no unrelated statement joins a transaction. */
 export function createDatabase(driver: SqliteDriver): Database {
   const mutex = new Mutex();
+  const corruptionEmitter = createChangeEmitter();
+
+  async function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await mutex.runExclusive(operation);
+    } catch (error) {
+      if (isCorruptionError(error)) corruptionEmitter.emitChange();
+      throw error;
+    }
+  }
+
   return {
-    selectRows: (sql, parameters) => mutex.runExclusive(() => driver.selectRows(sql, parameters)),
-    executeStatement: (sql, parameters) => mutex.runExclusive(() => driver.executeStatement(sql, parameters)),
-    executeScript: (sql) => mutex.runExclusive(() => driver.executeScript(sql)),
-    closeConnection: () => mutex.runExclusive(() => driver.closeConnection()),
-    runInTransaction: (callback) => mutex.runExclusive(() => executeTransaction(driver, callback)),
+    selectRows: (sql, parameters) => enqueueOperation(() => driver.selectRows(sql, parameters)),
+    executeStatement: (sql, parameters) => enqueueOperation(() => driver.executeStatement(sql, parameters)),
+    executeScript: (sql) => enqueueOperation(() => driver.executeScript(sql)),
+    closeConnection: () => enqueueOperation(() => driver.closeConnection()),
+    runInTransaction: (callback) => enqueueOperation(() => executeTransaction(driver, callback)),
+    addCorruptionListener: corruptionEmitter.addChangeListener,
   };
 }
 

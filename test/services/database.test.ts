@@ -1,4 +1,5 @@
-import { openInstrumentedDatabase } from '../support/test-database';
+import { corruptRootPage } from '../support/database-corruption';
+import { createUserDatabasePath, openInstrumentedDatabase } from '../support/test-database';
 
 async function createItemsDatabase() {
   const { database, driver } = openInstrumentedDatabase();
@@ -60,4 +61,35 @@ it('reports SQLITE_FULL after SQLite has rolled back by itself', async () => {
   const result = database.runInTransaction((transaction) => insertItem(transaction, 'x'.repeat(100_000)));
 
   await expect(result).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+});
+
+describe('a corruption listener', () => {
+  it.each(['items_content', 'items_config', 'items_data'])(
+    'is called when the FTS5 table %s is corrupt',
+    async (table) => {
+      const databasePath = createUserDatabasePath();
+      const { database: intactDatabase } = openInstrumentedDatabase(databasePath);
+      await intactDatabase.executeScript(
+        "CREATE VIRTUAL TABLE items USING fts5(name); INSERT INTO items VALUES ('lamp')",
+      );
+      corruptRootPage(databasePath, table);
+      const { database } = openInstrumentedDatabase(databasePath);
+      const listener = jest.fn();
+      database.addCorruptionListener(listener);
+
+      await Promise.allSettled([database.selectRows("SELECT name FROM items WHERE items MATCH 'lamp'")]);
+
+      expect(listener).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  it('is not called for another error', async () => {
+    const { database } = await createItemsDatabase();
+    const listener = jest.fn();
+    database.addCorruptionListener(listener);
+
+    await Promise.allSettled([database.selectRows('SELECT * FROM missing_table')]);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });

@@ -13,6 +13,7 @@ import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { ScreenTitle } from '../../ui/screen-title';
 import { SectionHeader } from '../../ui/section-header';
 import { ReminderSettings } from '../reminder';
+import { CorruptionBanner } from '../shell';
 import { SpeechRateRow } from '../speech';
 import { OnlineTranslationsRow } from '../translations';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         </ListGroup>
 
         <SectionHeader title="Your data stays on this phone" />
+        <CorruptionBanner />
         <ListGroup>
           <ListRow icon={Archive} title="Back up and restore" onPress={() => router.navigate('/backup')} />
           <DeleteAllRow />

@@ -3,6 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { useDatabaseRecovery } from './database-recovery';
+import { isCorruptionError } from '../../services/database';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -18,20 +20,39 @@ export function RecoveryBoundary({ hasBackButton = false, children }: RecoveryBo
   return (
     <ErrorBoundary
       onReset={resetFailedQueries}
-      fallbackRender={({ resetErrorBoundary }) => (
+      fallbackRender={({ error, resetErrorBoundary }) => (
         <Screen>
           {hasBackButton && <ScreenHeader />}
-          <EmptyState
-            icon={TriangleAlert}
-            title="Something went wrong"
-            message="This screen couldn’t be shown. Nothing you saved was changed."
-          >
-            <Button label="Try again" onPress={() => resetErrorBoundary()} />
-          </EmptyState>
+          {isCorruptionError(error) ? <CorruptionState /> : <FailureState onRetry={() => resetErrorBoundary()} />}
         </Screen>
       )}
     >
       {children}
     </ErrorBoundary>
+  );
+}
+
+function FailureState({ onRetry }: { onRetry: () => void }): ReactElement {
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="Something went wrong"
+      message="This screen couldn’t be shown. Nothing you saved was changed."
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+function CorruptionState(): ReactElement {
+  const { checkDatabase } = useDatabaseRecovery();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="This screen can’t be shown"
+      message="Some of the data it needs is damaged. Other screens may still work."
+    >
+      <Button label="See options" onPress={checkDatabase} />
+    </EmptyState>
   );
 }

@@ -13,10 +13,16 @@ import { Screen } from '../../ui/screen';
 interface StartupFailureScreenProps {
   error: unknown;
   onRetry: () => void;
+  onIgnoreCorruption: () => void;
   onArchiveDatabase: () => void;
 }
 
-export function StartupFailureScreen({ error, onRetry, onArchiveDatabase }: StartupFailureScreenProps): ReactElement {
+export function StartupFailureScreen({
+  error,
+  onRetry,
+  onIgnoreCorruption,
+  onArchiveDatabase,
+}: StartupFailureScreenProps): ReactElement {
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
   if (isConfirmingArchive) {
     return (
@@ -24,7 +30,7 @@ export function StartupFailureScreen({ error, onRetry, onArchiveDatabase }: Star
         <EmptyState
           icon={ArchiveRestore}
           title="Start over?"
-          message="The app will open without your notes, highlights and lessons. The unreadable file is set aside, not deleted. If you have a backup, restore it in Settings."
+          message="The app will open without your notes, highlights and lessons. The damaged file is set aside, not deleted. If you have a backup, restore it in Settings."
         >
           <Button variant="danger" label="Start with empty data" onPress={onArchiveDatabase} />
           <Button variant="neutral" label="Cancel" onPress={() => setIsConfirmingArchive(false)} />
@@ -46,18 +52,29 @@ export function StartupFailureScreen({ error, onRetry, onArchiveDatabase }: Star
       title: 'Your saved data can’t be read',
       message: 'The file that holds your notes seems to be damaged. Nothing has been deleted.',
     }))
+    .with('partlyReadableDatabase', () => ({
+      icon: TriangleAlert,
+      title: 'Some saved data is damaged',
+      message:
+        'Nothing has been deleted. Before you start over, open the app and try to export a backup or your notes in Settings.',
+    }))
     .with('other', () => ({
       icon: TriangleAlert,
       title: 'The app couldn’t start',
       message: formatFailureMessage('Nothing you saved was changed.', error),
     }))
     .exhaustive();
+  const isPartlyReadable = failureKind === 'partlyReadableDatabase';
 
   return (
     <Screen>
       <EmptyState {...description}>
-        <Button label="Retry" onPress={onRetry} />
-        {failureKind === 'unreadableDatabase' && (
+        {isPartlyReadable ? (
+          <Button label="Open anyway" onPress={onIgnoreCorruption} />
+        ) : (
+          <Button label="Retry" onPress={onRetry} />
+        )}
+        {(isPartlyReadable || failureKind === 'unreadableDatabase') && (
           <Button variant="neutral" label="Start over" onPress={() => setIsConfirmingArchive(true)} />
         )}
       </EmptyState>

@@ -3,7 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from './app-providers';
-import { startApp } from './startup';
+import { DatabaseRecoveryProvider } from './database-recovery';
+import { startApp, type StartupMode } from './startup';
 import { StartupFailureScreen } from './startup-failure-screen';
 import { ThemeRoot } from './theme-root';
 import type { Services } from '../../services/services';
@@ -17,11 +18,19 @@ export interface StartupProps {
 }
 
 type StartupState =
-  { status: 'pending' } | { status: 'ready'; services: Services } | { status: 'failed'; error: unknown };
+  | { status: 'pending' }
+  | { status: 'ready'; services: Services; mode: StartupMode }
+  | { status: 'failed'; error: unknown };
 
-async function settleStartup(startup: Promise<Services>): Promise<StartupState> {
+/** `prerequisite` runs first, and its rejection is a startup failure. */
+async function settleStartup(
+  createServices: StartupProps['createServices'],
+  mode: StartupMode,
+  prerequisite?: () => Promise<void>,
+): Promise<StartupState> {
   try {
-    return { status: 'ready', services: await startup };
+    await prerequisite?.();
+    return { status: 'ready', services: await startApp(createServices, mode), mode };
   } catch (error) {
     return { status: 'failed', error };
   }
@@ -36,31 +45,38 @@ export function StartupGate({
 }: PropsWithChildren<StartupProps>): ReactElement {
   // Fast Refresh reruns effects and keeps state, so the promise is state and the database opens once.
   // Unmounting leaves the connection open, because an editor saves its text as it unmounts.
-  const [startup, setStartup] = useState(() => settleStartup(startApp(createServices)));
+  const [startup, setStartup] = useState(() => settleStartup(createServices, 'normal'));
   const [state, setState] = useState<StartupState>({ status: 'pending' });
   useEffect(() => {
     void startup.then(setState);
   }, [startup]);
 
-  function trackRestart(restart: Promise<Services>): void {
+  function restartApp(mode: StartupMode, prerequisite?: () => Promise<void>): void {
     setState({ status: 'pending' });
-    setStartup(settleStartup(restart));
+    setStartup(settleStartup(createServices, mode, prerequisite));
   }
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {state.status === 'ready' && (
-          <AppProviders services={state.services} systemUi={systemUi}>
-            {children}
-          </AppProviders>
+          <DatabaseRecoveryProvider
+            database={state.services.database}
+            mode={state.mode}
+            onCheck={() => restartApp('checkIntegrity', state.services.database.closeConnection)}
+          >
+            <AppProviders services={state.services} systemUi={systemUi}>
+              {children}
+            </AppProviders>
+          </DatabaseRecoveryProvider>
         )}
         {state.status === 'failed' && (
           <ThemeRoot appearance="system" systemUi={systemUi}>
             <StartupFailureScreen
               error={state.error}
-              onRetry={() => trackRestart(startApp(createServices))}
-              onArchiveDatabase={() => trackRestart(archiveUserDatabase().then(() => startApp(createServices)))}
+              onRetry={() => restartApp('normal')}
+              onIgnoreCorruption={() => restartApp('ignoreCorruption')}
+              onArchiveDatabase={() => restartApp('normal', archiveUserDatabase)}
             />
           </ThemeRoot>
         )}

@@ -1,30 +1,41 @@
 import { loadAsync } from 'expo-font';
 
 import { prepareUserDatabase, UnsupportedSchemaVersionError } from '../../data/migrations/prepare-user-database';
+import { assertUserDatabaseIntegrity, IntegrityCheckError } from '../../data/user-data/user-database-integrity';
+import { isCorruptionError } from '../../services/database';
 import type { Services } from '../../services/services';
 import { FONT_ASSETS } from '../../ui/font-assets';
 
-export type StartupFailureKind = 'newerDatabase' | 'unreadableDatabase' | 'other';
+/**
+ * - `normal`: a later corruption error restarts the app in `checkIntegrity` mode.
+ * - `checkIntegrity`: startup fails unless the whole user database is intact.
+ * - `ignoreCorruption`: the user chose to keep using a database that failed the check.
+ */
+export type StartupMode = 'normal' | 'checkIntegrity' | 'ignoreCorruption';
 
-/** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. */
-const UNREADABLE_DATABASE_PATTERN = /file is not a database|database disk image is malformed|malformed database schema/;
+export type StartupFailureKind = 'newerDatabase' | 'unreadableDatabase' | 'partlyReadableDatabase' | 'other';
 
 export function classifyStartupFailure(error: unknown): StartupFailureKind {
   if (error instanceof UnsupportedSchemaVersionError) return 'newerDatabase';
-  return UNREADABLE_DATABASE_PATTERN.test(String(error)) ? 'unreadableDatabase' : 'other';
+  if (error instanceof IntegrityCheckError) return 'partlyReadableDatabase';
+  return isCorruptionError(error) ? 'unreadableDatabase' : 'other';
 }
 
 /** Loads the fonts while it opens and migrates the database. After a failure, no connection stays open. */
-export async function startApp(createServices: () => Promise<Services>): Promise<Services> {
+export async function startApp(createServices: () => Promise<Services>, mode: StartupMode): Promise<Services> {
   // A font that fails to load falls back to the system font, which must not lock the user out of their notes.
-  const [services] = await Promise.all([openServices(createServices), Promise.allSettled([loadAsync(FONT_ASSETS)])]);
+  const [services] = await Promise.all([
+    openServices(createServices, mode),
+    Promise.allSettled([loadAsync(FONT_ASSETS)]),
+  ]);
   return services;
 }
 
-async function openServices(createServices: () => Promise<Services>): Promise<Services> {
+async function openServices(createServices: () => Promise<Services>, mode: StartupMode): Promise<Services> {
   const services = await createServices();
   try {
     await prepareUserDatabase(services.database);
+    if (mode === 'checkIntegrity') await assertUserDatabaseIntegrity(services.database);
     return services;
   } catch (error) {
     await services.database.closeConnection();

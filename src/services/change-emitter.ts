@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../services/subscription';
+import type { Unsubscribe } from './subscription';
 
 interface ChangeEmitter {
   addChangeListener: (listener: () => void) => Unsubscribe;
