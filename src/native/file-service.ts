@@ -1,9 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { ensureDirectory, getArchiveDirectory, getTransferDirectory } from './storage-directories';
 import type { FileService } from '../services/file-service';
+
+function readFirstBytes(file: File, maxByteCount: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(maxByteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 export const fileService: FileService = {
   async pickFile() {
@@ -17,7 +26,7 @@ export const fileService: FileService = {
     return {
       name: pickedAsset.name,
       byteCount: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: async (maxByteCount = file.size) => new TextDecoder().decode(readFirstBytes(file, maxByteCount)),
     };
   },
   async deleteResidualFiles() {

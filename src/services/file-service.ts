@@ -1,8 +1,8 @@
 export interface PickedFile {
   name: string;
   byteCount: number;
-  /** Decodes the file as UTF-8, without a leading byte-order mark. */
-  readText(): Promise<string>;
+  /** Decodes the file, or its first `maxByteCount` bytes, as UTF-8 without a leading byte-order mark. */
+  readText(maxByteCount?: number): Promise<string>;
 }
 
 export interface FileService {

@@ -45,6 +45,14 @@ it('decodes UTF-8 without the byte-order mark', async () => {
   expect(await pickedFile?.readText()).toBe('grâce');
 });
 
+it('reads only the first maxByteCount bytes', async () => {
+  mockPickedFile('grâce');
+
+  const pickedFile = await fileService.pickFile();
+
+  expect(await pickedFile?.readText(4)).toBe('grâ');
+});
+
 it('reads the second file after two picks', async () => {
   mockPickedFile('first');
   await fileService.pickFile();

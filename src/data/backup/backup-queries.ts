@@ -6,7 +6,7 @@ import { createBackupFile, createNotesFile } from './export-files';
 import type { ProgressListener } from './progress';
 import { readBackupFile } from './read-backup-file';
 import type { Backup } from '../../domain/backup/backup';
-import { MAX_BACKUP_BYTE_COUNT, type BackupParseResult } from '../../domain/backup/backup-file';
+import type { BackupParseResult } from '../../domain/backup/backup-file';
 import { timestampSchema } from '../../domain/backup/user-records';
 import { useServices } from '../../services/services-context';
 import { useStoredValue, writeStoredValue, type StoredValue } from '../stored-value';
@@ -19,23 +19,21 @@ const LAST_EXPORT_TIME: StoredValue<number | null> = {
 
 export type PickedBackup = BackupParseResult & { fileName: string };
 
-/** Returns the creation time of the last restorable backup file that the user could have saved. */
+/** Returns the creation time of the last backup file that the user could have saved. */
 export function useLastExportTime(): number | null {
   return useStoredValue(LAST_EXPORT_TIME);
 }
 
-export function useExportBackup(): UseMutationResult<{ isOversized: boolean }, Error, ProgressListener> {
+export function useExportBackup(): UseMutationResult<void, Error, ProgressListener> {
   const { database, keyValueStore, shareService } = useServices();
   return useMutation({
     mutationFn: async (onProgress) => {
       const exportedAt = Date.now();
       const file = await createBackupFile({ database, keyValueStore }, exportedAt, onProgress);
-      const isOversized = new TextEncoder().encode(file.content).length > MAX_BACKUP_BYTE_COUNT;
       const outcome = await shareService.shareTextFile(file);
       // Android can report `cancelled` after a successful share, so only a cancellation on iOS is certain.
       const isCancelled = outcome === 'cancelled' && Platform.OS === 'ios';
-      if (!isCancelled && !isOversized) writeStoredValue(keyValueStore, LAST_EXPORT_TIME, exportedAt);
-      return { isOversized };
+      if (!isCancelled) writeStoredValue(keyValueStore, LAST_EXPORT_TIME, exportedAt);
     },
     meta: { failureSummary: 'Couldn’t export your backup.' },
   });
@@ -61,7 +59,7 @@ export function usePickBackup(): UseMutationResult<PickedBackup | null, Error, v
       const file = await fileService.pickFile();
       return file && { ...(await readBackupFile(file)), fileName: file.name };
     },
-    // The cache would otherwise keep up to 50 MB in memory after the screen closes.
+    // The cache would otherwise keep the whole backup in memory after the screen closes.
     gcTime: 0,
     meta: { failureSummary: 'Couldn’t open that file.' },
   });

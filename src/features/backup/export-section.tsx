@@ -1,15 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ExportRow } from './export-row';
 import { SectionFootnote } from './section-footnote';
 import { useExportBackup, useExportNotes } from '../../data/backup/backup-queries';
 import type { ProgressListener } from '../../data/backup/progress';
-import { MAX_BACKUP_MEGABYTE_COUNT } from '../../domain/backup/backup-file';
-import { Banner } from '../../ui/banner';
 import { ListGroup } from '../../ui/list-group';
 import { SectionHeader } from '../../ui/section-header';
 import { useShowToast } from '../../ui/toast';
@@ -31,14 +27,6 @@ export function ExportSection(): ReactElement {
   return (
     <>
       <SectionHeader title="Export" />
-      {backupExport.data?.isOversized && (
-        <Banner
-          isError
-          icon={TriangleAlert}
-          message={`This backup is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, so the app can’t restore it. Keep the file, and use Export notes for a copy that you can read.`}
-          style={styles.banner}
-        />
-      )}
       <ListGroup>
         <ExportRow
           icon={Archive}
@@ -63,7 +51,3 @@ export function ExportSection(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: 12 },
-});

@@ -5,8 +5,8 @@ import { MAX_BACKUP_MEGABYTE_COUNT, type BackupRejection } from '../../domain/ba
 export function describeRejection(rejection: BackupRejection, fileName: string): { title: string; message: string } {
   const { title, cause } = match(rejection)
     .with({ status: 'oversized' }, () => ({
-      title: 'This file is too large',
-      cause: `is over ${MAX_BACKUP_MEGABYTE_COUNT} MB, the most that the app can restore.`,
+      title: 'This file isn’t a backup',
+      cause: `is over ${MAX_BACKUP_MEGABYTE_COUNT} MB and doesn’t begin like a backup. Choose a file made with “Export backup”.`,
     }))
     .with({ status: 'empty' }, () => ({
       title: 'This file is empty',

@@ -65,6 +65,8 @@ class Entry {
   }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export class File extends Entry {
   get size(): number {
     return fs.statSync(this.filePath).size;
@@ -74,8 +76,15 @@ export class File extends Entry {
     return createHash('md5').update(fs.readFileSync(this.filePath)).digest('hex');
   }
 
-  async bytes(): Promise<Uint8Array> {
-    return new Uint8Array(fs.readFileSync(this.filePath));
+  open(mode: string): { readBytes(length: number): Uint8Array; close(): void } {
+    const descriptor = fs.openSync(this.filePath, mode);
+    return {
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
 
   write(content: string, options?: { encoding: 'base64' }): void {
