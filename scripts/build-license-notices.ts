@@ -1,11 +1,26 @@
-import { writeFileSync } from 'node:fs';
+// Run `npx tsx scripts/build-license-notices.ts` when a dependency or its license changes, and commit the output.
+// It exports both phone bundles to find their packages, which takes a few minutes.
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 
+import { listLibraryLicenses } from './licenses/library-licenses';
 import { listLicenseNotices } from './licenses/license-notices';
 import { PROJECT_DIRECTORY } from './paths';
+import { exportBundles } from './phone/expo-commands';
+import { listExportedModulePaths } from './phone/exported-bundle';
 
-// Run `npx tsx scripts/build-license-notices.ts` when a package update changes a license, and commit the output.
+function writeJsonFile(fileName: string, content: unknown): void {
+  const outputPath = path.join(PROJECT_DIRECTORY, 'src/features/settings', fileName);
+  writeFileSync(outputPath, `${JSON.stringify(content, null, 2)}\n`);
+}
 
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src', 'features', 'settings', 'license-notices.json');
+writeJsonFile('license-notices.json', listLicenseNotices());
 
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(listLicenseNotices(), null, 2)}\n`);
+const exportDirectory = mkdtempSync(path.join(os.tmpdir(), 'scripture-study-export-'));
+try {
+  exportBundles(exportDirectory);
+  writeJsonFile('library-licenses.json', listLibraryLicenses(listExportedModulePaths(exportDirectory)));
+} finally {
+  rmSync(exportDirectory, { recursive: true, force: true });
+}

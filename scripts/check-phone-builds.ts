@@ -8,7 +8,9 @@ import { createAndroidProjectChecks } from './phone/android-project-checks';
 import { createBundleChecks } from './phone/bundle-checks';
 import { runCheck, type Check } from './phone/check';
 import { exportBundles, generateNativeProjects } from './phone/expo-commands';
+import { PHONE_PLATFORMS } from './phone/exported-bundle';
 import { createIosProjectChecks } from './phone/ios-project-checks';
+import { createLicenseCheck } from './phone/license-check';
 
 interface Stage {
   name: string;
@@ -25,7 +27,10 @@ const STAGES: Stage[] = [
   {
     name: 'export',
     buildOutput: exportBundles,
-    createChecks: (directory) => [...createBundleChecks(directory, 'ios'), ...createBundleChecks(directory, 'android')],
+    createChecks: (directory) => [
+      ...PHONE_PLATFORMS.flatMap((platform) => createBundleChecks(directory, platform)),
+      createLicenseCheck(directory),
+    ],
   },
 ];
 

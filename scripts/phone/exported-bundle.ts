@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export type PhonePlatform = 'ios' | 'android';
+export const PHONE_PLATFORMS = ['ios', 'android'] as const;
+
+export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
 
 interface ExportedBundle {
   bytecode: Buffer;
@@ -38,4 +40,9 @@ export function readExportedBundle(outputDirectory: string, platform: PhonePlatf
     modulePaths: sourceMap.sources.map((source) => source.replace(/^\//, '')),
     assets: Object.values(assetMap).filter((asset) => assetHashes.includes(asset.hash)),
   };
+}
+
+/** Returns the module paths of both platforms' bundles. */
+export function listExportedModulePaths(outputDirectory: string): string[] {
+  return PHONE_PLATFORMS.flatMap((platform) => readExportedBundle(outputDirectory, platform).modulePaths);
 }

@@ -69,6 +69,8 @@ it.each([
   ['Lucide', /^Permission to use, copy, modify, and\/or distribute this software/],
   ['SCOWL word lists', /^Permission to use, copy, modify, distribute and sell these word lists/],
   ['Cross references', /creativecommons\.org\/licenses\/by-sa\/3\.0/],
+  ['MIT License', /^Permission is hereby granted, free of charge/],
+  ['Apache-2.0 License', /^Apache License Version 2\.0/],
 ])('shows the license of %s', async (sourceName, expectedText) => {
   await renderApp({ initialUrl: '/about' });
   await pressButton('Licenses');
@@ -76,4 +78,12 @@ it.each([
   await pressButton(sourceName);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows the copyright notice of a library under its license', async () => {
+  await renderApp({ initialUrl: '/licenses' });
+
+  await pressButton('MIT License');
+
+  expect(screen.getByText('Copyright 2022-present, Shopify Inc.')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import libraryLicenses from './library-licenses.json';
 import licenseNotices from './license-notices.json';
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
@@ -11,16 +12,30 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { SectionHeader } from '../../ui/section-header';
+
+interface LicenseSectionProps {
+  name: string;
+  credits?: readonly { packageNames: string; copyright: string }[];
+  paragraphs: readonly string[];
+}
 
 export function LicensesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Licenses" />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <AppText variant="secondary">The full notices for the type, icons and study data in this app.</AppText>
+      <ScreenScrollView>
+        <AppText variant="secondary">The full notices for the work of others in this app.</AppText>
+        <SectionHeader title="Type, icons and study data" />
         <ListGroup>
           {licenseNotices.map((notice) => (
             <LicenseSection key={notice.name} {...notice} />
+          ))}
+        </ListGroup>
+        <SectionHeader title="Software libraries" />
+        <ListGroup>
+          {libraryLicenses.map((license, index) => (
+            <LicenseSection key={index} {...license} />
           ))}
         </ListGroup>
       </ScreenScrollView>
@@ -28,7 +43,7 @@ export function LicensesScreen(): ReactElement {
   );
 }
 
-function LicenseSection({ name, paragraphs }: { name: string; paragraphs: readonly string[] }): ReactElement {
+function LicenseSection({ name, credits = [], paragraphs }: LicenseSectionProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -41,6 +56,14 @@ function LicenseSection({ name, paragraphs }: { name: string; paragraphs: readon
       />
       {isExpanded && (
         <View style={styles.paragraphs}>
+          {credits.map(({ packageNames, copyright }) => (
+            <View key={copyright} accessible>
+              <AppText variant="caption" color="text">
+                {packageNames}
+              </AppText>
+              <AppText variant="caption">{copyright}</AppText>
+            </View>
+          ))}
           {paragraphs.map((paragraph, index) => (
             <AppText key={index} variant="caption">
               {paragraph}
@@ -53,6 +76,5 @@ function LicenseSection({ name, paragraphs }: { name: string; paragraphs: readon
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16 },
   paragraphs: { gap: 10, paddingHorizontal: 16, paddingBottom: 16 },
 });
