@@ -17,6 +17,7 @@ interface StandInState {
   isOffline: boolean;
   isPermissionDenied: boolean;
   hasNoVoice: boolean;
+  hasExactAlarmSetting: boolean;
   reminders: readonly Reminder[];
   snapshots: readonly WidgetSnapshot[];
 }
@@ -31,6 +32,7 @@ function readStandInState(): StandInState {
     isOffline: !networkMonitor.isOnline(),
     isPermissionDenied: !reminderScheduler.isPermissionGranted,
     hasNoVoice: !speechEngine.isVoiceInstalled,
+    hasExactAlarmSetting: reminderScheduler.hasExactAlarmSetting,
     reminders: reminderScheduler.reminders,
     snapshots: widgetStore.snapshots,
   };
@@ -44,13 +46,18 @@ function setVoicesRemoved(areRemoved: boolean): void {
   speechEngine.isVoiceInstalled = !areRemoved;
 }
 
+function setExactAlarmSetting(isPresent: boolean): void {
+  reminderScheduler.hasExactAlarmSetting = isPresent;
+}
+
 function formatTrigger(trigger: ReminderTrigger): string {
   const day = trigger.type === 'daily' ? 'Every day' : trigger.date;
   return `${day} at ${trigger.hour}:${String(trigger.minute).padStart(2, '0')}`;
 }
 
 export function StandInPanel(): ReactElement {
-  const [{ isOffline, isPermissionDenied, hasNoVoice, reminders, snapshots }, setState] = useState(readStandInState);
+  const [{ isOffline, isPermissionDenied, hasNoVoice, hasExactAlarmSetting, reminders, snapshots }, setState] =
+    useState(readStandInState);
   useEffect(() => {
     const interval = setInterval(() => setState(readStandInState()), POLL_INTERVAL_MS);
     return () => clearInterval(interval);
@@ -64,6 +71,7 @@ export function StandInPanel(): ReactElement {
         <SwitchRow title="Go offline" isOn={isOffline} onToggle={(isOn) => networkMonitor.setOnline(!isOn)} />
         <SwitchRow title="Deny notifications" isOn={isPermissionDenied} onToggle={setPermissionDenied} />
         <SwitchRow title="Remove voices" isOn={hasNoVoice} onToggle={setVoicesRemoved} />
+        <SwitchRow title="Android 12 alarms" isOn={hasExactAlarmSetting} onToggle={setExactAlarmSetting} />
       </ListGroup>
 
       <SectionHeader title="Reminders" trailing={<AppText variant="caption">{reminders.length} scheduled</AppText>} />

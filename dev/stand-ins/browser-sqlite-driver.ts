@@ -1,4 +1,5 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { once } from 'es-toolkit/function/once';
 
 import { listStorageKeys } from './local-storage';
 import type { SqliteDriver, SqlValue } from '../../src/services/database';
@@ -10,6 +11,9 @@ declare function sqlite3InitModule(): Promise<Sqlite3Static>;
 const PAGE_KEY_PREFIX = 'kvvfs-local-';
 const ARCHIVE_KEY_PREFIX = 'archived-';
 
+/** A second call of `sqlite3InitModule` fails, and the app opens a new connection each time that it restarts. */
+const loadSqlite = once(() => sqlite3InitModule());
+
 async function fetchBibleBytes(): Promise<Uint8Array> {
   const response = await fetch('/generated/bible.db');
   if (!response.ok) throw new Error(`GET ${response.url} returned status ${response.status}`);
@@ -17,7 +21,7 @@ async function fetchBibleBytes(): Promise<Uint8Array> {
 }
 
 export async function openBrowserDriver(): Promise<SqliteDriver> {
-  const [sqlite3, bibleBytes] = await Promise.all([sqlite3InitModule(), fetchBibleBytes()]);
+  const [sqlite3, bibleBytes] = await Promise.all([loadSqlite(), fetchBibleBytes()]);
   const connection = new sqlite3.oo1.JsStorageDb('local');
   connection.exec("ATTACH ':memory:' AS bible");
   const { length: byteCount } = bibleBytes;

@@ -1,12 +1,22 @@
-import type { Page } from '@playwright/test';
+import { truncateSync, writeFileSync } from 'node:fs';
 
-import { failStorageWrites } from './faults';
+import { test, type Page } from '@playwright/test';
+
+import { failKeyValueWrites, failStorageWrites } from './faults';
 import { SAMPLE_BACKUPS } from './samples';
 import type { Scenario } from './scenario';
-import { chooseBackupFile, pressButton } from './steps';
+import { chooseBackupFile, openBackupChooser, pressButton } from './steps';
 
 function chooseTypicalBackup(page: Page) {
   return chooseBackupFile(page, 'backup.json', JSON.stringify(SAMPLE_BACKUPS.typical));
+}
+
+/** Playwright accepts a file over 50 MB only as a path. */
+async function chooseLargeVideo(page: Page) {
+  const filePath = test.info().outputPath('Baptism.mp4');
+  writeFileSync(filePath, '');
+  truncateSync(filePath, 60_000_000);
+  await (await openBackupChooser(page)).setFiles(filePath);
 }
 
 export const BACKUP_SCENARIOS: readonly Scenario[] = [
@@ -39,6 +49,16 @@ export const BACKUP_SCENARIOS: readonly Scenario[] = [
     expectedText: 'Backup restored',
   },
   {
+    name: 'backup-restore-partial',
+    path: '/backup',
+    async performSteps(page) {
+      await chooseTypicalBackup(page);
+      await failKeyValueWrites(page);
+      await pressButton(page, 'Restore');
+    },
+    expectedText: 'Backup partly restored',
+  },
+  {
     name: 'backup-restore-error',
     path: '/backup',
     async performSteps(page) {
@@ -54,5 +74,11 @@ export const BACKUP_SCENARIOS: readonly Scenario[] = [
     performSteps: (page) =>
       chooseBackupFile(page, 'Wednesday_evening_study_group_reading_list_January_2027.txt', 'Esther 1–4'),
     expectedText: 'This file isn’t a backup',
+  },
+  {
+    name: 'backup-large-file-dialog',
+    path: '/backup',
+    performSteps: chooseLargeVideo,
+    expectedText: 'is over 50 MB',
   },
 ];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { corruptUserDatabase, executeUserDatabaseScript, failBibleRequest } from './faults';
+import { corruptUserDatabase, corruptUserTable, executeUserDatabaseStatement, failBibleRequest } from './faults';
 import type { Scenario } from './scenario';
 import { pressButton } from './steps';
 
@@ -10,7 +10,12 @@ async function restartWithCorruptDatabase(page: Page) {
 }
 
 async function restartWithoutFavoritesTable(page: Page) {
-  await executeUserDatabaseScript(page, 'DROP TABLE favorites');
+  await executeUserDatabaseStatement(page, 'DROP TABLE favorites');
+  await page.reload();
+}
+
+async function restartWithCorruptFavorites(page: Page) {
+  await corruptUserTable(page, 'favorites');
   await page.reload();
 }
 
@@ -41,7 +46,7 @@ export const FAILURE_SCENARIOS: readonly Scenario[] = [
     name: 'startup-newer-database',
     path: '/',
     async performSteps(page) {
-      await executeUserDatabaseScript(page, 'PRAGMA user_version = 999');
+      await executeUserDatabaseStatement(page, 'PRAGMA user_version = 999');
       await page.reload();
     },
     expectedText: 'Update the app',
@@ -60,5 +65,34 @@ export const FAILURE_SCENARIOS: readonly Scenario[] = [
       await pressButton(page, 'Start over');
     },
     expectedText: 'Start with empty data',
+  },
+  {
+    name: 'corruption-recovery',
+    sampleName: 'typical',
+    path: '/saved',
+    performSteps: restartWithCorruptFavorites,
+    expectedText: 'Open anyway',
+  },
+  {
+    name: 'corruption-error-boundary',
+    sampleName: 'typical',
+    path: '/saved',
+    async performSteps(page) {
+      await restartWithCorruptFavorites(page);
+      await pressButton(page, 'Open anyway');
+    },
+    expectedText: 'See options',
+  },
+  {
+    name: 'corruption-settings-banner',
+    sampleName: 'typical',
+    path: '/journal',
+    async performSteps(page) {
+      await restartWithCorruptFavorites(page);
+      await pressButton(page, 'Open anyway');
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await page.getByRole('alert').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'Some saved data is damaged.',
   },
 ];

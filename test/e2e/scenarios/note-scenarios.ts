@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { failStorageWrites } from './faults';
+import { executeUserDatabaseStatement, failStorageWrites } from './faults';
 import { createLongText } from './samples/long-content-backup';
 import type { Scenario } from './scenario';
 import { enterText, pressButton, selectOption } from './steps';
@@ -60,6 +60,21 @@ export const NOTE_SCENARIOS: readonly Scenario[] = [
     expectedText: 'Too long.',
   },
   { name: 'note-editor-draft', sampleName: 'longContent', path: '/note/19023001', expectedText: 'Unsaved draft' },
+  {
+    name: 'note-editor-draft-conflict',
+    sampleName: 'typical',
+    path: '/note/43001001',
+    async performSteps(page) {
+      await enterText(page, 'Your note', 'Compare this with Genesis 1:1.');
+      // A restore changes a note in this way while its draft is stored.
+      await executeUserDatabaseStatement(
+        page,
+        "UPDATE notes SET text = 'The Word is a person.' WHERE verse_id = 43001001",
+      );
+      await page.reload();
+    },
+    expectedText: 'This note changed.',
+  },
   {
     name: 'note-editor-discard-dialog',
     sampleName: 'longContent',

@@ -22,6 +22,15 @@ export const SETTINGS_SCENARIOS: readonly Scenario[] = [
     expectedText: 'Notifications are off',
   },
   {
+    name: 'settings-exact-alarm-row',
+    path: '/settings',
+    async performSteps(page) {
+      await toggleStandIn(page, 'Android 12 alarms');
+      await toggleSwitch(page, 'Daily reminder');
+    },
+    expectedText: 'Get reminders on time',
+  },
+  {
     name: 'settings-text-sheet',
     path: '/settings',
     performSteps: (page) => pressButton(page, /^Text and appearance/),
@@ -47,5 +56,14 @@ export const SETTINGS_SCENARIOS: readonly Scenario[] = [
     path: '/licenses',
     performSteps: (page) => pressButton(page, /^Literata/),
     expectedText: 'PREAMBLE',
+  },
+  {
+    name: 'licenses-libraries',
+    path: '/licenses',
+    async performSteps(page) {
+      await pressButton(page, 'MIT License');
+      await page.getByText('@gorhom/bottom-sheet').scrollIntoViewIfNeeded();
+    },
+    expectedText: '@babel/runtime',
   },
 ];

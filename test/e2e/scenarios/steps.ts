@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import { DESKTOP_VIEWPORT, setViewport, VIEWPORTS } from './display';
 
@@ -43,10 +43,16 @@ export async function toggleStandIn(page: Page, name: string): Promise<void> {
 }
 
 /** Starts on the Backup screen. */
-export async function chooseBackupFile(page: Page, name: string, text: string): Promise<void> {
+export async function openBackupChooser(page: Page): Promise<FileChooser> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, /^Restore from backup/);
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+  return fileChooser;
+}
+
+/** Starts on the Backup screen. */
+export async function chooseBackupFile(page: Page, name: string, text: string): Promise<void> {
+  const fileChooser = await openBackupChooser(page);
+  await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
 }
 
 /** Starts on the Backup screen. */
