@@ -165,23 +165,51 @@ it('dismisses a pending Undo before the deletion finishes', async () => {
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });
 
-it('changes nothing, and says so, when the transaction fails', async () => {
-  const services = await renderAppWithData();
-  const expectedDump = await dumpUserStorage(services);
-  services.driver.shouldFail = (sql) => sql === 'COMMIT';
+describe('when the transaction fails', () => {
+  async function renderAppWithFailingCommit() {
+    const services = await renderAppWithData();
+    services.driver.shouldFail = (sql) => sql === 'COMMIT';
+    return services;
+  }
 
-  await deleteAllData();
+  it('changes nothing', async () => {
+    const services = await renderAppWithFailingCommit();
+    const expectedDump = await dumpUserStorage(services);
 
-  expect(await dumpUserStorage(services)).toEqual(expectedDump);
-  expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing was deleted\. Your phone’s storage is full/);
+    await deleteAllData();
+
+    expect(await dumpUserStorage(services)).toEqual(expectedDump);
+  });
+
+  it('says that nothing was deleted', async () => {
+    await renderAppWithFailingCommit();
+
+    await deleteAllData();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing was deleted\. Your phone’s storage is full/);
+  });
 });
 
-it('runs the remaining steps, and reports the failure, when one step after the commit fails', async () => {
-  const { fileService, widgetStore } = await renderAppWithData();
-  jest.spyOn(widgetStore, 'writeSnapshots').mockRejectedValue(new Error('App group unavailable'));
+describe('when a step after the commit fails', () => {
+  async function renderAppWithFailingWidgetStore() {
+    const services = await renderAppWithData();
+    jest.spyOn(services.widgetStore, 'writeSnapshots').mockRejectedValue(new Error('App group unavailable'));
+    return services;
+  }
 
-  await deleteAllData();
+  it('runs the remaining steps', async () => {
+    const { fileService } = await renderAppWithFailingWidgetStore();
 
-  expect(fileService.residualFileDeletionCount).toBe(1);
-  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t finish the rest/);
+    await deleteAllData();
+
+    expect(fileService.residualFileDeletionCount).toBe(1);
+  });
+
+  it('reports the failure', async () => {
+    await renderAppWithFailingWidgetStore();
+
+    await deleteAllData();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t finish the rest/);
+  });
 });
