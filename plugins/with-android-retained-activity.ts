@@ -1,10 +1,28 @@
-import { CodeGenerator, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /**
- * Makes Back on the first screen move the activity to the background. Android 12 and later destroy an activity that a
- * widget's link started, and expo-speech then shuts down its engine until the process restarts.
+ * Android recreates an activity after each configuration change that its manifest entry does not list. React Native
+ * measures text again for a new `fontScale`, and the app has no resource that depends on the others.
+ * `density` and `fontWeightAdjustment` are absent, because React Native does not update existing views for them.
  */
-const withAndroidRetainedActivity: ConfigPlugin = (config) =>
+const HANDLED_CONFIG_CHANGES = ['fontScale', 'locale', 'layoutDirection', 'mcc', 'mnc', 'navigation'];
+
+const withHandledConfigChanges: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults).$;
+    const existingChanges = attributes['android:configChanges']?.split('|') ?? [];
+    attributes['android:configChanges'] = [...new Set([...existingChanges, ...HANDLED_CONFIG_CHANGES])].join('|');
+    return modConfig;
+  });
+
+/** On Android 12 and later, Back on the first screen otherwise destroys an activity that a widget's link started. */
+const withBackgroundOnBack: ConfigPlugin = (config) =>
   withMainActivity(config, (modConfig) => {
     modConfig.modResults.contents = CodeGenerator.mergeContents({
       src: modConfig.modResults.contents,
@@ -16,5 +34,8 @@ const withAndroidRetainedActivity: ConfigPlugin = (config) =>
     }).contents;
     return modConfig;
   });
+
+/** When the activity is destroyed, expo-speech shuts down its engine, and never creates another in that runtime. */
+const withAndroidRetainedActivity: ConfigPlugin = (config) => withBackgroundOnBack(withHandledConfigChanges(config));
 
 export default withAndroidRetainedActivity;

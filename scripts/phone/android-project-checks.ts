@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { difference } from 'es-toolkit/array';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { assertFileIncludes, listCaptures, type Check } from './check';
@@ -85,6 +86,17 @@ export function createAndroidProjectChecks(projectDirectory: string): Check[] {
           AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity'),
           'if (moveTaskToBack(false)) return',
         ),
+    },
+    {
+      title: 'android: a new font size, language, color scheme or orientation does not recreate the activity',
+      assertCondition() {
+        const handledChanges = listCaptures(
+          readFileSync(manifestPath, 'utf8'),
+          /android:configChanges="([^"]+)"/g,
+        ).flatMap((value) => value.split('|'));
+        const expectedChanges = ['fontScale', 'locale', 'layoutDirection', 'uiMode', 'orientation'];
+        assert.deepEqual(difference(expectedChanges, handledChanges), []);
+      },
     },
     ...widgetChecks,
     {
