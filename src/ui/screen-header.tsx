@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { navigateBack } from './navigate-back';
+import { useNavigateBack } from './use-navigate-back';
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -16,6 +16,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 
 /** The top bar of a stack screen. `children` follow the title. */
 export function ScreenHeader({ title, isModal = false, trailing, children }: ScreenHeaderProps): ReactElement {
+  const navigateBack = useNavigateBack();
   return (
     <View style={styles.header}>
       <IconButton

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function/once';
+
 import { useShowToast } from './toast';
 import { formatFailureMessage } from '../domain/failure-message';
 
@@ -8,7 +10,10 @@ interface UndoToast {
   onUndo: () => Promise<void>;
 }
 
-/** Returns a function that announces a deletion with Undo. A failed Undo offers Retry, since no other copy exists. */
+/**
+ * Returns a function that announces a deletion with Undo. A failed Undo offers Retry, since no other copy exists.
+ * Each button calls `onUndo` once, also on a double tap.
+ */
 export function useUndoToast(): (toast: UndoToast) => void {
   const showToast = useShowToast();
 
@@ -17,9 +22,10 @@ export function useUndoToast(): (toast: UndoToast) => void {
       await toast.onUndo();
     } catch (error) {
       const message = formatFailureMessage(toast.failureSummary, error);
-      showToast({ message, action: { label: 'Retry', onPress: () => runUndo(toast) } });
+      showToast({ message, action: { label: 'Retry', onPress: once(() => runUndo(toast)) } });
     }
   }
 
-  return (toast) => showToast({ message: toast.message, action: { label: 'Undo', onPress: () => runUndo(toast) } });
+  return (toast) =>
+    showToast({ message: toast.message, action: { label: 'Undo', onPress: once(() => runUndo(toast)) } });
 }

@@ -9,6 +9,7 @@ import { useDraft } from '../../data/drafts/use-draft';
 import { useLesson, useLessonChange } from '../../data/lessons/lesson-queries';
 import { appendPassages } from '../../data/lessons/passage-store';
 import { useReferenceListPreview } from '../../data/lessons/reference-list-queries';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { formatCount, formatNumber } from '../../domain/count-format';
 import { MAX_REFERENCE_LIST_LENGTH, parseReferenceList } from '../../domain/lessons/reference-list';
 import { buildReferenceListDraftKey } from '../../domain/notes/draft-key';
@@ -20,13 +21,13 @@ import { BottomBar } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { KeyboardSafeView } from '../../ui/keyboard-safe-view';
-import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { createStylesHook } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
 import { RADII } from '../../ui/tokens';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 
 /** Long enough that a half-typed reference is seldom reported as unreadable. */
 const PREVIEW_DEBOUNCE_MS = 600;
@@ -40,7 +41,9 @@ export function AddPassagesScreen(): ReactElement {
 function AddPassagesForm({ lessonId }: { lessonId: string }): ReactElement {
   const styles = useStyles();
   const showToast = useShowToast();
+  const navigateBack = useNavigateBack();
   const addition = useLessonChange(appendPassages);
+  const addRanges = useExclusiveMutate(addition);
   const { text, setText } = useDraft(buildReferenceListDraftKey(lessonId), '');
   const isTooLong = text.length > MAX_REFERENCE_LIST_LENGTH;
   const [previewText, previewDebounce] = useDebounce(isTooLong ? '' : text, PREVIEW_DEBOUNCE_MS);
@@ -51,7 +54,7 @@ function AddPassagesForm({ lessonId }: { lessonId: string }): ReactElement {
     previewDebounce.flush();
     const { ranges, unreadableParts } = parseReferenceList(text);
     if (ranges.length === 0) return;
-    addition.mutate(
+    addRanges(
       { lessonId, value: ranges },
       {
         onSuccess: (addedCount) => {

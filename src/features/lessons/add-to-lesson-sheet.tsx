@@ -8,6 +8,7 @@ import { LessonTitleDialog } from './lesson-title-dialog';
 import { useCreateLesson, useLessonChange, useLessonSummaries } from '../../data/lessons/lesson-queries';
 import type { LessonSummary } from '../../data/lessons/lesson-store';
 import { appendPassages } from '../../data/lessons/passage-store';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { formatCount } from '../../domain/count-format';
 import type { VerseRange } from '../../domain/verse-id';
 import { ListGroup } from '../../ui/list-group';
@@ -24,7 +25,8 @@ interface AddToLessonSheetProps {
 export function AddToLessonSheet({ ranges, onClose }: AddToLessonSheetProps): ReactElement | null {
   const { data: lessons } = useLessonSummaries();
   const creation = useCreateLesson();
-  const addition = useLessonChange(appendPassages);
+  const createLesson = useExclusiveMutate(creation);
+  const addRanges = useExclusiveMutate(useLessonChange(appendPassages));
   const showToast = useShowToast();
   const [isCreating, setIsCreating] = useState(false);
 
@@ -35,12 +37,11 @@ export function AddToLessonSheet({ ranges, onClose }: AddToLessonSheetProps): Re
 
   function addToNewLesson(title: string): void {
     setIsCreating(true);
-    creation.mutate({ title, ranges }, { onSuccess: (lessonId) => closeWithMessage(lessonId, `Added to “${title}”`) });
+    createLesson({ title, ranges }, { onSuccess: (lessonId) => closeWithMessage(lessonId, `Added to “${title}”`) });
   }
 
   function addToLesson({ id, title }: LessonSummary): void {
-    if (addition.isPending) return;
-    addition.mutate(
+    addRanges(
       { lessonId: id, value: ranges },
       {
         onSuccess: (addedCount) =>

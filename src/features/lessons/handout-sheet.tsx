@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getHandout } from '../../data/lessons/lesson-text-store';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { formatCount } from '../../domain/count-format';
 import { buildHandoutFileName } from '../../domain/lessons/handout-file-name';
 import { formatHandoutHtml } from '../../domain/lessons/handout-html';
@@ -22,7 +23,7 @@ import { SwitchRow } from '../../ui/switch-row';
 export function HandoutSheet({ lesson, onClose }: { lesson: Lesson; onClose: () => void }): ReactElement {
   const { database, shareService } = useServices();
   const [includesComments, setIncludesComments] = useState(true);
-  const { mutate: shareHandout, isPending } = useMutation({
+  const sharing = useMutation({
     mutationFn: async (format: 'pdf' | 'text') => {
       const handout = await getHandout(database, lesson, { includesComments });
       return format === 'pdf'
@@ -34,6 +35,7 @@ export function HandoutSheet({ lesson, onClose }: { lesson: Lesson; onClose: () 
     },
     meta: { failureSummary: 'Couldn’t share the handout.' },
   });
+  const shareHandout = useExclusiveMutate(sharing);
 
   return (
     <Sheet title="Handout" onClose={onClose}>
@@ -56,10 +58,10 @@ export function HandoutSheet({ lesson, onClose }: { lesson: Lesson; onClose: () 
             variant="secondary"
             icon={Type}
             label="Share text"
-            disabled={isPending}
+            disabled={sharing.isPending}
             onPress={() => shareHandout('text')}
           />
-          <Button icon={FileText} label="Share PDF" disabled={isPending} onPress={() => shareHandout('pdf')} />
+          <Button icon={FileText} label="Share PDF" disabled={sharing.isPending} onPress={() => shareHandout('pdf')} />
         </ButtonRow>
       </View>
     </Sheet>

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { buildLessonPath } from './lesson-routes';
 import { LessonTitleDialog } from './lesson-title-dialog';
 import { useCreateLesson, useLessonSummaries } from '../../data/lessons/lesson-queries';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { formatCount } from '../../domain/count-format';
 import { formatRelativeDate } from '../../domain/local-date';
 import { useCurrentDate } from '../../services/use-current-date';
@@ -23,6 +24,7 @@ import { useContentPadding } from '../../ui/screen-scroll-view';
 export function LessonListScreen(): ReactElement {
   const { data: lessons } = useLessonSummaries();
   const creation = useCreateLesson();
+  const createLesson = useExclusiveMutate(creation);
   const currentDate = useCurrentDate();
   const contentPadding = useContentPadding();
   const [isCreating, setIsCreating] = useState(false);
@@ -72,7 +74,7 @@ export function LessonListScreen(): ReactElement {
           heading="New lesson"
           submitLabel="Create"
           isSaving={creation.isPending}
-          onSubmit={(title) => creation.mutate({ title, ranges: [] }, { onSuccess: openNewLesson })}
+          onSubmit={(title) => createLesson({ title, ranges: [] }, { onSuccess: openNewLesson })}
           onCancel={() => setIsCreating(false)}
         />
       )}

@@ -15,17 +15,18 @@ import { PassageList } from './passage-list';
 import { useDeleteLesson, useRestoreLesson } from '../../data/lessons/lesson-deletion-queries';
 import { useLesson, useLessonChange } from '../../data/lessons/lesson-queries';
 import { updateLessonTitle } from '../../data/lessons/lesson-store';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import type { Lesson } from '../../domain/lessons/lesson';
 import { BottomBar } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
-import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { useNarrowLayout } from '../../ui/use-narrow-layout';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 import { useUndoToast } from '../../ui/use-undo-toast';
 
 /** In a narrower bar, the buttons fit side by side only without their icons. */
@@ -36,7 +37,9 @@ export function LessonScreen(): ReactElement {
   const { data: lesson, isPending } = useLesson(lessonId);
   const renaming = useLessonChange(updateLessonTitle);
   const deletion = useDeleteLesson();
+  const deleteLesson = useExclusiveMutate(deletion);
   const { mutateAsync: restoreLesson } = useRestoreLesson();
+  const navigateBack = useNavigateBack();
   const showUndoToast = useUndoToast();
   const { isNarrow, onLayout } = useNarrowLayout(MIN_ICON_BAR_WIDTH);
   const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'handout' | null>(null);
@@ -47,7 +50,7 @@ export function LessonScreen(): ReactElement {
 
   function deleteWithUndo(currentLesson: Lesson): void {
     closeOverlay();
-    deletion.mutate(currentLesson, {
+    deleteLesson(currentLesson, {
       onSuccess: (deletedLesson) => {
         navigateBack();
         showUndoToast({

@@ -10,6 +10,7 @@ import { useDeletePassage, useRestorePassage } from '../../data/lessons/lesson-d
 import { useLessonChange } from '../../data/lessons/lesson-queries';
 import type { PassageWithPreview } from '../../data/lessons/lesson-text-store';
 import { movePassage, type PassagePosition } from '../../data/lessons/passage-store';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { formatCount } from '../../domain/count-format';
 import { reorderPassages, type Lesson } from '../../domain/lessons/lesson';
 import { formatRangeReference } from '../../domain/reference-format';
@@ -24,7 +25,7 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 export function PassageList({ lesson }: { lesson: Lesson<PassageWithPreview> }): ReactElement {
   const lessonId = lesson.id;
   const movement = useLessonChange(movePassage);
-  const { mutate: deletePassage } = useDeletePassage(lessonId);
+  const deletePassage = useExclusiveMutate(useDeletePassage(lessonId));
   const { mutateAsync: restorePassage } = useRestorePassage(lessonId);
   const showUndoToast = useUndoToast();
   const contentPadding = useContentPadding();

@@ -15,12 +15,12 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { navigateBack } from '../../ui/navigate-back';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useContentPadding } from '../../ui/screen-scroll-view';
 import { SectionHeader } from '../../ui/section-header';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 import { VerseSpans } from '../../ui/verse-spans';
 import { PassageRow } from '../topics';
 
@@ -36,6 +36,7 @@ function RelatedVersesContent({ verseId }: { verseId: number }): ReactElement {
   const { data: verses } = useVerses([verseId]);
   const { data: passages } = useRelatedPassages(verseId);
   const contentPadding = useContentPadding();
+  const navigateBack = useNavigateBack();
   // Another translation can show a verse that the ASV omits, so that id gets the empty state.
   if (verses?.length === 0 && !isOmittedVerse(verseId)) return <NotFoundScreen />;
 

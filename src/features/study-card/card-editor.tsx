@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackgroundPicker } from './background-picker';
 import { CardPreview } from './card-preview';
 import { useSetting, useUpdateSettings } from '../../data/settings/settings-queries';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { CARD_SIZE, type CardContent } from '../../domain/study-card';
 import { useServices } from '../../services/services-context';
 import { BottomBar } from '../../ui/bottom-bar';
@@ -22,7 +23,7 @@ export function CardEditor({ content }: { content: CardContent }): ReactElement 
   const updateSettings = useUpdateSettings();
   const canvasRef = useRef<View>(null);
 
-  const { mutate: shareCard, isPending: isSharing } = useMutation({
+  const sharing = useMutation({
     mutationFn: async () => {
       if (!canvasRef.current) throw new Error('canvasRef must be attached before the card is shared');
       const dataUri = await viewCapture.capturePng(canvasRef.current, CARD_SIZE);
@@ -30,6 +31,7 @@ export function CardEditor({ content }: { content: CardContent }): ReactElement 
     },
     meta: { failureSummary: 'Couldn’t share the card.' },
   });
+  const shareCard = useExclusiveMutate(sharing);
 
   return (
     <View style={styles.column}>
@@ -42,7 +44,7 @@ export function CardEditor({ content }: { content: CardContent }): ReactElement 
         />
       </ScreenScrollView>
       <BottomBar>
-        <Button icon={Share} label="Share" disabled={isSharing} onPress={() => shareCard()} />
+        <Button icon={Share} label="Share" disabled={sharing.isPending} onPress={() => shareCard()} />
       </BottomBar>
     </View>
   );

@@ -11,10 +11,10 @@ import { BUNDLED_TRANSLATION_ID, formatTranslationLabel } from '../../domain/ver
 import { verseIdListParameterSchema } from '../../domain/verse-id-schema';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { navigateBack } from '../../ui/navigate-back';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 
 const parametersSchema = z.object({
   verseIds: verseIdListParameterSchema,
@@ -67,6 +67,7 @@ interface UnavailableCardProps {
 }
 
 function UnavailableCard({ title, message, backLabel }: UnavailableCardProps): ReactElement {
+  const navigateBack = useNavigateBack();
   return (
     <EmptyState icon={ImageOff} title={title} message={message}>
       <Button variant="secondary" label={backLabel} onPress={navigateBack} />

@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 
 import { PassageRow } from './passage-row';
+import { usePushTopic } from './use-push-topic';
 import {
-  buildTopicPath,
   formatSubtopicSource,
   type Subtopic,
   type Topic,
@@ -47,6 +46,7 @@ function SubtopicHeading({ topic, subtopic }: { topic: Topic; subtopic: Subtopic
 }
 
 function LinkRow({ link }: { link: TopicLink }): ReactElement {
+  const pushTopic = usePushTopic();
   return (
     <View>
       <Divider />
@@ -55,8 +55,7 @@ function LinkRow({ link }: { link: TopicLink }): ReactElement {
         aria-label={`See ${link.title}`}
         icon={Compass}
         title={link.title}
-        // navigate() would replace this screen for a link to one of its own subtopics.
-        onPress={() => router.push(buildTopicPath(link))}
+        onPress={() => pushTopic(link)}
       />
     </View>
   );

@@ -8,8 +8,8 @@ import { formatFailureMessage } from '../../../domain/failure-message';
 import { getLengthStatus, type LengthStatus } from '../../../domain/notes/length-limit';
 import { isBlank } from '../../../domain/notes/note';
 import { useServices } from '../../../services/services-context';
-import { navigateBack } from '../../../ui/navigate-back';
 import { useShowToast } from '../../../ui/toast';
+import { useNavigateBack } from '../../../ui/use-navigate-back';
 
 export interface TextEditorOptions {
   /** The lowercase noun in messages, such as "note". */
@@ -50,6 +50,7 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
   const { itemName, draftKey, savedText, maxLength, onSave, onRestore } = options;
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const isFocused = useIsFocused();
   const showToast = useShowToast();
   const offerUndo = useDeletionUndo();
@@ -64,7 +65,7 @@ export function useTextEditor(options: TextEditorOptions): TextEditor {
   // During a slow write the user can go back or open another screen, and neither of those screens must close.
   useEffect(() => {
     if (status === 'finished' && isFocused) navigateBack();
-  }, [status, isFocused]);
+  }, [status, isFocused, navigateBack]);
 
   // A screen above this one can open a second editor for the same text.
   const reloadDraft = useEffectEvent(draft.reloadDraft);
