@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { useColors } from './theme';
-import { MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
@@ -41,7 +41,12 @@ export function Button({
       {...touchableProps}
     >
       {icon && <Icon icon={icon} isFilled={isIconFilled} color={foreground} size={isCompact ? 17 : 19} />}
-      <AppText variant={isCompact ? 'reference' : 'button'} color={foreground} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'reference' : 'button'}
+        color={foreground}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

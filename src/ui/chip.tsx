@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { createStylesHook } from './theme';
-import { MIN_TOUCH_SIZE, RADII, type TextVariant } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type TextVariant } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface ChipProps extends TouchableProps {
@@ -33,7 +33,7 @@ export function Chip({
           variant={labelVariant}
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,10 +14,15 @@ interface DialogPanelProps extends PropsWithChildren {
   buttons: ReactNode;
 }
 
+const PANEL_PADDING = 22;
+
 /** The centered panel of a dialog, inside an `Overlay`. */
 export function DialogPanel({ title, message, buttons, children }: DialogPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   return (
     <KeyboardSafeView>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
@@ -25,6 +30,9 @@ export function DialogPanel({ title, message, buttons, children }: DialogPanelPr
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
+            persistentScrollbar
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
@@ -34,7 +42,7 @@ export function DialogPanel({ title, message, buttons, children }: DialogPanelPr
             {message !== undefined && <AppText variant="secondary">{message}</AppText>}
             {children}
           </ScrollView>
-          {buttons}
+          <View style={[styles.buttons, isScrollable && styles.scrollEdge]}>{buttons}</View>
         </View>
       </View>
     </KeyboardSafeView>
@@ -53,12 +61,20 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: 420,
     flexShrink: 1,
-    gap: 20,
-    padding: 22,
+    padding: PANEL_PADDING,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
   scrollView: { flexGrow: 0 },
   content: { gap: 10 },
+  buttons: {
+    marginHorizontal: -PANEL_PADDING,
+    paddingHorizontal: PANEL_PADDING,
+    paddingTop: 19,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  // Shows that the content continues when it is cut between two lines.
+  scrollEdge: { borderColor: colors.controlTrack },
 }));

@@ -5,7 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { createStylesHook } from './theme';
-import { RADII } from './tokens';
+import { RADII, SCREEN_MARGIN } from './tokens';
+import { useIsLargeText } from './use-is-large-text';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -16,11 +17,14 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Fills the rest of a screen with an empty or error state. `children` are its buttons. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} color="accent" size={32} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconCircle}>
+          <Icon icon={icon} color="accent" size={32} />
+        </View>
+      )}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -33,7 +37,14 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 28, paddingBottom: 112 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: SCREEN_MARGIN,
+    paddingBottom: 112,
+  },
   iconCircle: {
     width: 76,
     height: 76,
@@ -44,5 +55,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentMuted,
   },
   text: { maxWidth: 340, textAlign: 'center' },
-  actions: { gap: 12, marginTop: 12 },
+  actions: { minWidth: 176, maxWidth: '100%', gap: 12, marginTop: 12 },
 }));

@@ -6,15 +6,16 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { IconBadge } from './icon-badge';
-import type { TextVariant } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, type TextVariant } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface ListRowProps extends TouchableProps {
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
   value?: string;
-  /** Drawn in an `IconBadge`. */
+  /** Drawn in an `IconBadge`, unless large text needs the width. */
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Replaces the chevron. Pass null for none. */
@@ -40,12 +41,13 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable style={[styles.row, !isFlush && styles.padded, style]} {...touchableProps}>
       {leading}
-      {icon && <IconBadge icon={icon} isDestructive={isDestructive} />}
-      <View style={styles.labels}>
-        <View style={styles.titles}>
+      {icon && !isLargeText && <IconBadge icon={icon} isDestructive={isDestructive} />}
+      <View style={[styles.labels, isLargeText && styles.wrappingLabels]}>
+        <View style={isLargeText ? styles.wrappingTitles : styles.titles}>
           <AppText
             variant={titleVariant}
             color={isDestructive ? 'danger' : 'text'}
@@ -56,7 +58,7 @@ export function ListRow({
           {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
         </View>
         {value !== undefined && (
-          <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
+          <AppText variant="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {value}
           </AppText>
         )}
@@ -69,6 +71,9 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   padded: { paddingHorizontal: 16 },
-  labels: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  labels: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   titles: { flex: 1 },
+  // The value moves below a title that needs the whole width.
+  wrappingLabels: { flexWrap: 'wrap' },
+  wrappingTitles: { flexGrow: 1, maxWidth: '100%' },
 });

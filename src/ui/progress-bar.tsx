@@ -31,6 +31,6 @@ export function ProgressBar({ label, value, maxValue, style }: ProgressBarProps)
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
+  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.controlTrack },
   fill: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accent },
 }));

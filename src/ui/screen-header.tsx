@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { MAX_CONTROL_FONT_SCALE } from './tokens';
 import { useNavigateBack } from './use-navigate-back';
 
 interface ScreenHeaderProps extends PropsWithChildren {
@@ -31,7 +32,7 @@ export function ScreenHeader({ title, isModal = false, trailing, children }: Scr
             role="heading"
             variant="navigationTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.title}
           >
             {title}

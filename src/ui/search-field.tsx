@@ -7,7 +7,7 @@ import { AppTextInput, type AppTextInputProps } from './app-text-input';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { createStylesHook } from './theme';
-import { RADII } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, RADII } from './tokens';
 
 interface SearchFieldProps extends AppTextInputProps {
   /** The accessibility label. */
@@ -27,7 +27,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

@@ -23,6 +23,14 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 10 },
-  title: { flex: 1 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: 12,
+    marginTop: 10,
+  },
+  title: { flexGrow: 1, maxWidth: '100%', marginVertical: 6 },
 });

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './app-text';
 import { createStylesHook } from './theme';
-import { MIN_TOUCH_SIZE, RADII, SHADOWS } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SHADOWS } from './tokens';
 import { Touchable } from './touchable';
 
 export interface SegmentOption<Value> {
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant={isSelected ? 'reference' : 'control'}
                 color={isSelected ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

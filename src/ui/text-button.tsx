@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
-import { MIN_TOUCH_SIZE, type ColorName } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface LabeledAction {
@@ -27,7 +27,7 @@ export function TextButton({
 }: TextButtonProps): ReactElement {
   return (
     <Touchable style={[styles.button, style]} {...touchableProps}>
-      <AppText variant="reference" color={color}>
+      <AppText variant="reference" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

@@ -105,6 +105,8 @@ export const SHADOWS = {
 
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
+/** The limit on the font scale of labels in buttons, chips and bars, which do not scroll away. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 /** The readable column on a tablet. */
 export const MAX_CONTENT_WIDTH = 680;
 export const TRANSITION_DURATION_MS = 180;

@@ -31,6 +31,8 @@ describe('navigation', () => {
   it.each([
     ['a see-also link', '/topics/incarnation', 'See Incarnation of Jesus'],
     ['a book', '/library', /^Genesis, 50/],
+    ['a chapter', '/book/8', 'Ruth 2'],
+    ['today’s reflection', '/journal', 'Write today’s reflection'],
     ['a theme', '/', 'Hope'],
   ])('opens one screen for %s', async (_description, initialUrl, buttonName) => {
     await renderApp({ initialUrl });
@@ -55,6 +57,19 @@ describe('navigation', () => {
     await renderApp();
     await pressButton('All topics');
     await pressButton('Addiction');
+
+    await pressButtonTwice('Back');
+
+    expect(screen).toHavePathname('/topics');
+  });
+
+  it('closes one screen for Back in the error state', async () => {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation();
+    const { driver } = await renderApp({ initialUrl: '/topics' });
+    driver.shouldFail = () => true;
+    await pressButton('Addiction');
+    await screen.findByText('Something went wrong');
 
     await pressButtonTwice('Back');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listHistoryEntries, upsertHistoryEntry } from '../../src/data/history/history-store';
-import { advanceTime, pressButton } from '../support/interactions';
+import { advanceTime, pressButton, reportLayoutWidth } from '../support/interactions';
 import { pressVerses, ROW_HEIGHT, scrollList } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
@@ -74,6 +74,17 @@ describe('My Journey', () => {
       'Psalm 23, last opened Yesterday',
       'Genesis 1, last opened Dec 30, 2026',
     ]);
+  });
+
+  it.each([
+    [136, /^1 Thess 5/],
+    [316, /^1 Thessalonians 5/],
+  ])('fits a long book name to a recent chapter card of %i pt', async (width, expectedText) => {
+    await renderHistory([{ ...ENTRIES[0], bookId: 52, chapter: 5 }]);
+
+    await reportLayoutWidth(screen.getByLabelText(/last opened/), width);
+
+    expect(screen.getByLabelText(/last opened/)).toHaveTextContent(expectedText);
   });
 
   it('groups the entries by local date', async () => {

@@ -102,6 +102,14 @@ describe('editing a lesson', () => {
     expect(await listPassageReferences(database, lessonId)).toEqual(expected);
   });
 
+  it('ends the quote above a comment with an ellipsis when the passage is longer', async () => {
+    await renderLesson({ ranges: [{ startVerseId: 19_119_001, endVerseId: 19_119_176 }] });
+
+    await pressButton('Add a comment on Psalm 119:1–176');
+
+    expect(screen.getByText(/They walk in his ways\. …$/)).toBeOnTheScreen();
+  });
+
   it('shows a saved comment on its passage', async () => {
     await renderLesson();
     await pressButton('Add a comment on Genesis 50:20');

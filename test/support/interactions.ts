@@ -52,6 +52,11 @@ export async function enterText(label: string | RegExp, text: string) {
   await runAction(() => fireEvent.changeText(field, text));
 }
 
+/** Calls the `onLayout` of `element`, or of its nearest ancestor that has one. */
+export function reportLayoutWidth(element: Parameters<typeof fireEvent>[0], width: number) {
+  return runAction(() => fireEvent(element, 'layout', { nativeEvent: { layout: { width } } }));
+}
+
 export function setAppState(status: AppStateStatus) {
   AppState.currentState = status;
   return runAction(() => appStateListeners.emitEvent(status));

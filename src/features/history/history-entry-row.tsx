@@ -31,6 +31,7 @@ export function HistoryEntryRow({ entry, currentDate }: HistoryEntryRowProps): R
       <View style={[styles.row, entry.isFirstOfDate && styles.firstRow, entry.isLastOfDate && styles.lastRow]}>
         <ListRow
           title={formatChapterReference(entry)}
+          titleVariant="serifRow"
           subtitle={`${openedTime} · ${formatTranslationLabel(entry.translationId)}`}
           onPress={() => router.navigate(buildChapterPath(entry))}
         />

@@ -11,6 +11,7 @@ import { LandscapeArt, SCENERY_ASPECT_RATIO } from '../../ui/landscape-art';
 import { ColorSchemeProvider } from '../../ui/theme';
 import { ART_BACKGROUNDS, RADII } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useWideLayout } from '../../ui/use-wide-layout';
 import { VerseSpans } from '../../ui/verse-spans';
 
 const [DAWN_BACKGROUND] = ART_BACKGROUNDS;
@@ -49,13 +50,19 @@ export function DailyVerseCard({ date, onTextPress }: DailyVerseCardProps): Reac
 }
 
 function DailyVerseText({ verse }: { verse: Verse }): ReactElement {
-  const textStyle = verse.text.length > MAX_LARGE_TEXT_LENGTH ? styles.smallText : styles.largeText;
+  const { isWide, onLayout } = useWideLayout();
+  const phoneTextStyle = verse.text.length > MAX_LARGE_TEXT_LENGTH ? styles.smallText : styles.largeText;
   return (
-    <View style={styles.content}>
+    <View onLayout={onLayout} style={styles.content}>
       <AppText variant="sectionLabel" color="onAccent" style={styles.label}>
         Daily Reflection
       </AppText>
-      <AppText variant="verse" color="onAccent" maxFontSizeMultiplier={1.6} style={textStyle}>
+      <AppText
+        variant="verse"
+        color="onAccent"
+        maxFontSizeMultiplier={1.6}
+        style={isWide ? styles.tabletText : phoneTextStyle}
+      >
         <VerseSpans verse={verse} />
       </AppText>
       <AppText variant="reference" color="onAccent">
@@ -77,6 +84,7 @@ const styles = StyleSheet.create({
   art: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: ART_ASPECT_RATIO },
   content: { gap: 8, paddingHorizontal: 20, paddingTop: 20 },
   label: { marginBottom: 4, opacity: 0.85 },
+  tabletText: { fontSize: 31, lineHeight: 44 },
   largeText: { fontSize: 23, lineHeight: 33 },
   smallText: { fontSize: 20, lineHeight: 29 },
   footer: {

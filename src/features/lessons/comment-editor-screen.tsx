@@ -8,8 +8,10 @@ import { restorePassageComment, updatePassageComment } from '../../data/lessons/
 import { buildCommentDraftKey } from '../../domain/notes/draft-key';
 import { MAX_NOTE_LENGTH } from '../../domain/notes/note';
 import { formatRangeReference } from '../../domain/reference-format';
-import { joinStyledTexts } from '../../domain/text-segments';
+import { joinStyledTexts, type StyledText } from '../../domain/text-segments';
 import { PassageEditor } from '../notes';
+
+const ELLIPSIS: StyledText = { text: '…', italicRanges: [] };
 
 export function CommentEditorScreen(): ReactElement {
   const { lessonId, passageId } = lessonParametersSchema.parse(useLocalSearchParams());
@@ -20,13 +22,14 @@ export function CommentEditorScreen(): ReactElement {
   const passage = lesson?.passages.find(({ id }) => id === passageId);
   if (!passage) return <LessonFallback isPending={isPending} />;
 
-  const { verses } = passage.preview;
+  const { verses, isTruncated } = passage.preview;
+  const quotedTexts = isTruncated ? [...verses, ELLIPSIS] : verses;
   return (
     <PassageEditor
       key={passageId}
       title="Lesson comment"
       reference={formatRangeReference(passage)}
-      passage={verses.length > 0 ? joinStyledTexts(verses) : null}
+      passage={verses.length > 0 ? joinStyledTexts(quotedTexts) : null}
       placeholder="A question to ask, or a point to make"
       itemName="comment"
       draftKey={buildCommentDraftKey(lessonId, passage)}

@@ -8,6 +8,7 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNarrowLayout } from '../../ui/use-narrow-layout';
 
 interface BookListProps {
@@ -27,6 +28,7 @@ function formatTestamentWithCount(testament: Testament): string {
 
 export function BookList({ testament, onTestamentChange, onBookPress }: BookListProps): ReactElement {
   const { isNarrow, onLayout } = useNarrowLayout(BOOK_COUNT_MIN_WIDTH);
+  const isLargeText = useIsLargeText();
   const testamentOptions = TESTAMENTS.map((value) => ({
     value,
     label: isNarrow ? TESTAMENT_NAMES[value] : formatTestamentWithCount(value),
@@ -48,7 +50,7 @@ export function BookList({ testament, onTestamentChange, onBookPress }: BookList
                 key={book.id}
                 title={book.name}
                 titleVariant="serifRow"
-                value={String(book.chapterCount)}
+                value={isLargeText ? undefined : String(book.chapterCount)}
                 aria-label={`${book.name}, ${formatCount(book.chapterCount, 'chapter')}`}
                 onPress={() => onBookPress(book)}
               />

@@ -13,6 +13,7 @@ import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 const FIRST_VERSE_ID = encodeVerseId({ bookId: 1, chapter: 1, verse: 1 });
 const EXCERPT_LINE_HEIGHT = 21;
@@ -20,6 +21,7 @@ const EXCERPT_LINE_HEIGHT = 21;
 /** Opens the verse that was last in view, or Genesis 1 before any chapter is opened. */
 export function ContinueReadingCard(): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const readingPosition = useReadingPosition();
   const verseId = readingPosition ?? FIRST_VERSE_ID;
   const { data: verses } = useVerses([verseId]);
@@ -41,9 +43,11 @@ export function ContinueReadingCard(): ReactElement {
           {verses?.[0]?.text}
         </AppText>
       </View>
-      <View style={styles.arrowCircle}>
-        <Icon icon={ArrowRight} color="onAccent" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.arrowCircle}>
+          <Icon icon={ArrowRight} color="onAccent" />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import { getDayStatus, type DayStatus, type PlanProgress } from '../../domain/pl
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
-import { RADII } from '../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADII } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const COLUMN_COUNT = 6;
@@ -68,7 +68,7 @@ function DayCell({ planDay, status, isSelected, onPress }: DayCellProps): ReactE
           <AppText
             variant="control"
             color={isSelected ? 'onAccent' : 'text'}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.dayNumber}
           >
             {planDay.day}

@@ -37,13 +37,21 @@ it('opens the verse in the Reader', async () => {
 });
 
 describe('Save', () => {
-  it('stores the note and closes the editor', async () => {
+  it('stores the note', async () => {
     const services = await renderNoteEditor();
     await enterText(FIELD_LABEL, 'Memorize');
 
     await pressButton('Save');
 
     expect(await getNoteText(services)).toBe('Memorize');
+  });
+
+  it('closes the editor', async () => {
+    await renderNoteEditor();
+    await enterText(FIELD_LABEL, 'Memorize');
+
+    await pressButton('Save');
+
     expect(screen).toHavePathname('/');
   });
 

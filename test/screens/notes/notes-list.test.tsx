@@ -83,6 +83,13 @@ it('filters by kind', async () => {
   await pressByRole('radio', 'Reflections');
 
   expect(listReferences()).toEqual(['Isaiah 26:3']);
+});
+
+it('names the filtered kind in the count', async () => {
+  await renderNotesList();
+
+  await pressByRole('radio', 'Reflections');
+
   expect(screen.getByText('1 reflection')).toBeOnTheScreen();
 });
 

@@ -13,7 +13,7 @@ import { Card } from '../../../ui/card';
 import { KeyboardSafeView } from '../../../ui/keyboard-safe-view';
 import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
-import { SCREEN_MARGIN } from '../../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '../../../ui/tokens';
 
 export interface EditorContent extends PassageQuoteProps {
   title: string;
@@ -60,6 +60,7 @@ export function EditorLayout({
               <AppText
                 variant="caption"
                 color={lengthStatus.isOverLimit ? 'danger' : 'textMuted'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.counter}
               >
                 {formatNumber(lengthStatus.characterCount)} / {formatNumber(lengthStatus.limit)}

@@ -51,18 +51,20 @@ export function ListToolbar({
   ];
 
   return (
-    <View style={styles.toolbar}>
+    <View style={styles.row}>
       <AppText variant="reference" color="text" style={styles.count}>
         {countText}
       </AppText>
-      <OptionMenu title="Highlight color" options={colorOptions} value={filter.color} onValueChange={onColorChange} />
-      <OptionMenu title="Sort by" options={ORDER_OPTIONS} value={order} onValueChange={onOrderChange} />
+      <View style={styles.row}>
+        <OptionMenu title="Highlight color" options={colorOptions} value={filter.color} onValueChange={onColorChange} />
+        <OptionMenu title="Sort by" options={ORDER_OPTIONS} value={order} onValueChange={onOrderChange} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
   count: { flexGrow: 1 },
   swatch: { width: 28, height: 28, borderRadius: 14, borderWidth: 1, borderColor: colors.controlTrack },
 }));

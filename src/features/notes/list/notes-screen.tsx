@@ -15,7 +15,7 @@ import { parseSearchTerms } from '../../../domain/notes/search-text';
 import { useCurrentDate } from '../../../services/use-current-date';
 import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
-import { useContentPadding } from '../../../ui/screen-scroll-view';
+import { ScreenScrollView, useContentPadding } from '../../../ui/screen-scroll-view';
 import { SearchField } from '../../../ui/search-field';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
 
@@ -50,6 +50,19 @@ export function NotesScreen(): ReactElement {
     setQuery('');
     setKind('all');
     setColor(null);
+  }
+
+  const emptyList = <EmptyList filter={filter} currentDate={currentDate} onClearFilter={clearFilter} />;
+  if (isEmpty && !isFiltered) {
+    return (
+      <Screen>
+        <ScreenHeader title="Notes" />
+        <ScreenScrollView contentContainerStyle={styles.emptyContent}>
+          <DraftList currentDate={currentDate} />
+          {emptyList}
+        </ScreenScrollView>
+      </Screen>
+    );
   }
 
   const header = (
@@ -92,13 +105,7 @@ export function NotesScreen(): ReactElement {
           <AnnotationCard annotation={item} searchTerms={filter.searchTerms} currentDate={currentDate} />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          isEmpty ? (
-            <View style={totalCount === 0 && styles.firstUse}>
-              <EmptyList filter={filter} currentDate={currentDate} onClearFilter={clearFilter} />
-            </View>
-          ) : null
-        }
+        ListEmptyComponent={isEmpty ? emptyList : null}
         onEndReached={() => fetchNextPage({ cancelRefetch: false })}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -111,5 +118,5 @@ export function NotesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   searchField: { paddingHorizontal: SCREEN_MARGIN },
-  firstUse: { paddingTop: 120 },
+  emptyContent: { flexGrow: 1 },
 });

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { IconBadge } from '../../src/ui/icon-badge';
+import { reportLayoutWidth } from '../support/interactions';
+import { renderApp } from '../support/render-app';
+
+function setWindow(width: number, fontScale: number) {
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale } });
+}
+
+it.each([
+  [320, 1, true],
+  [390, 1.5, true],
+  [390, 2, false],
+  [820, 2, true],
+])('at %i pt and font scale %d, the icon of a row is shown: %s', async (width, fontScale, isIconExpected) => {
+  setWindow(width, fontScale);
+
+  await renderApp({ initialUrl: '/topics/incarnation' });
+
+  const row = screen.getByRole('button', { name: 'See Incarnation of Jesus' });
+  expect(row.findAllByType(IconBadge).length > 0).toBe(isIconExpected);
+});
+
+it.each([
+  [1, 'Old Testament · 39'],
+  [2, 'Old Testament'],
+])('at font scale %d, labels a segment of a 350 pt book list "%s"', async (fontScale, expectedLabel) => {
+  setWindow(390, fontScale);
+  await renderApp({ initialUrl: '/library' });
+
+  await reportLayoutWidth(screen.getByLabelText('Testament'), 350);
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(expectedLabel);
+});
+
+it('limits the font scale of the buttons below an editor', async () => {
+  setWindow(320, 2);
+
+  await renderApp({ initialUrl: '/note/43003016' });
+
+  expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', 1.5);
+});
