@@ -1,4 +1,4 @@
-import type { UseMutateFunction, UseMutationResult } from '@tanstack/react-query';
+import type { MutateOptions, UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 /**
@@ -7,7 +7,7 @@ import { useRef } from 'react';
  */
 export function useExclusiveMutate<Data, Variables>(
   mutation: UseMutationResult<Data, Error, Variables>,
-): UseMutateFunction<Data, Error, Variables> {
+): (variables: Variables, options?: MutateOptions<Data, Error, Variables>) => void {
   const isRunningRef = useRef(false);
   return (variables, options) => {
     if (isRunningRef.current) return;

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { useColors } from './theme';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -34,10 +35,17 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isLargeText && styles.largeText,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
       {...touchableProps}
     >
       {icon && <Icon icon={icon} isFilled={isIconFilled} color={foreground} size={isCompact ? 17 : 19} />}
@@ -65,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16 },
+  largeText: { paddingHorizontal: 14 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

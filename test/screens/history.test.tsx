@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listHistoryEntries, upsertHistoryEntry } from '../../src/data/history/history-store';
-import { advanceTime, pressButton, reportLayoutWidth } from '../support/interactions';
+import { advanceTime, pressButton, reportLayout } from '../support/interactions';
 import { pressVerses, ROW_HEIGHT, scrollList } from '../support/reader-interactions';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
@@ -82,7 +82,7 @@ describe('My Journey', () => {
   ])('fits a long book name to a recent chapter card of %i pt', async (width, expectedText) => {
     await renderHistory([{ ...ENTRIES[0], bookId: 52, chapter: 5 }]);
 
-    await reportLayoutWidth(screen.getByLabelText(/last opened/), width);
+    await reportLayout(screen.getByLabelText(/last opened/), { width });
 
     expect(screen.getByLabelText(/last opened/)).toHaveTextContent(expectedText);
   });

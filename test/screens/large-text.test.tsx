@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { IconBadge } from '../../src/ui/icon-badge';
-import { reportLayoutWidth } from '../support/interactions';
+import { enterText, reportLayout } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
 function setWindow(width: number, fontScale: number) {
@@ -30,9 +30,23 @@ it.each([
   setWindow(390, fontScale);
   await renderApp({ initialUrl: '/library' });
 
-  await reportLayoutWidth(screen.getByLabelText('Testament'), 350);
+  await reportLayout(screen.getByLabelText('Testament'), { width: 350 });
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(expectedLabel);
+});
+
+it.each([
+  [1, 165, true],
+  [2, 165, false],
+  [2, 418, true],
+])('at font scale %d, an editor of height %i pt shows its banner: %s', async (fontScale, height, isBannerExpected) => {
+  setWindow(320, fontScale);
+  await renderApp({ initialUrl: '/note/43003016' });
+  await enterText('Your note', 'a'.repeat(5_001));
+
+  await reportLayout(screen.getByLabelText('Your note'), { height });
+
+  expect(screen.queryByRole('alert') !== null).toBe(isBannerExpected);
 });
 
 it('limits the font scale of the buttons below an editor', async () => {

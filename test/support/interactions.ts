@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
+import { AppState, DeviceEventEmitter, type AppStateStatus, type LayoutRectangle } from 'react-native';
 
 import { ListenerSet } from '../fakes/listener-set';
 
@@ -53,8 +53,8 @@ export async function enterText(label: string | RegExp, text: string) {
 }
 
 /** Calls the `onLayout` of `element`, or of its nearest ancestor that has one. */
-export function reportLayoutWidth(element: Parameters<typeof fireEvent>[0], width: number) {
-  return runAction(() => fireEvent(element, 'layout', { nativeEvent: { layout: { width } } }));
+export function reportLayout(element: Parameters<typeof fireEvent>[0], layout: Partial<LayoutRectangle>) {
+  return runAction(() => fireEvent(element, 'layout', { nativeEvent: { layout } }));
 }
 
 export function setAppState(status: AppStateStatus) {

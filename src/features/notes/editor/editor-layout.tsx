@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { EditorBanner } from './editor-banner';
 import { LeaveGuard } from './leave-guard';
@@ -27,6 +27,10 @@ interface EditorLayoutProps extends EditorContent, PropsWithChildren {
   isAutosaved?: boolean;
 }
 
+/** In a shorter body at font scale 1, the quote and a banner leave the field no whole line. */
+const MIN_FULL_BODY_HEIGHT = 130;
+const MAX_BODY_FONT_SCALE = 2;
+
 /** A full screen with a quoted passage above a multiline field. `children` are the buttons of its bottom bar. */
 export function EditorLayout({
   editor,
@@ -39,13 +43,21 @@ export function EditorLayout({
   children,
 }: EditorLayoutProps): ReactElement {
   const { itemName, savedText, draft, lengthStatus, hasUnsavedText, isClosing } = editor;
+  // True when the keyboard is open on a small screen with large text.
+  const [isBodyShort, setIsBodyShort] = useState(false);
+
+  function handleBodyLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_BODY_FONT_SCALE);
+    setIsBodyShort(nativeEvent.layout.height < MIN_FULL_BODY_HEIGHT * fontScale);
+  }
+
   return (
     <Screen>
       <ScreenHeader title={title} trailing={headerTrailing} />
       <KeyboardSafeView>
-        <View style={styles.body}>
+        <View onLayout={handleBodyLayout} style={styles.body}>
           <Card style={styles.card}>
-            <PassageQuote reference={reference} passage={passage} />
+            {!isBodyShort && <PassageQuote reference={reference} passage={passage} />}
             {/* The field has no maxLength, which would truncate a paste with no message. */}
             <AppTextInput
               multiline
@@ -67,7 +79,7 @@ export function EditorLayout({
               </AppText>
             )}
           </Card>
-          <EditorBanner editor={editor} isAutosaved={isAutosaved} />
+          {!isBodyShort && <EditorBanner editor={editor} isAutosaved={isAutosaved} />}
         </View>
         <BottomBar>{children}</BottomBar>
       </KeyboardSafeView>
