@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { navigateBack } from './navigate-back';
+import { MAX_CONTROL_FONT_SCALE } from './tokens';
+import { useNavigateBack } from './use-navigate-back';
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -16,6 +17,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 
 /** The top bar of a stack screen. `children` follow the title. */
 export function ScreenHeader({ title, isModal = false, trailing, children }: ScreenHeaderProps): ReactElement {
+  const navigateBack = useNavigateBack();
   return (
     <View style={styles.header}>
       <IconButton
@@ -30,7 +32,7 @@ export function ScreenHeader({ title, isModal = false, trailing, children }: Scr
             role="heading"
             variant="navigationTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.title}
           >
             {title}

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { EditorBanner } from './editor-banner';
 import { LeaveGuard } from './leave-guard';
@@ -13,7 +13,7 @@ import { Card } from '../../../ui/card';
 import { KeyboardSafeView } from '../../../ui/keyboard-safe-view';
 import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
-import { SCREEN_MARGIN } from '../../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '../../../ui/tokens';
 
 export interface EditorContent extends PassageQuoteProps {
   title: string;
@@ -27,6 +27,10 @@ interface EditorLayoutProps extends EditorContent, PropsWithChildren {
   isAutosaved?: boolean;
 }
 
+/** In a shorter body at font scale 1, the quote and a banner leave the field no whole line. */
+const MIN_FULL_BODY_HEIGHT = 130;
+const MAX_BODY_FONT_SCALE = 2;
+
 /** A full screen with a quoted passage above a multiline field. `children` are the buttons of its bottom bar. */
 export function EditorLayout({
   editor,
@@ -39,13 +43,21 @@ export function EditorLayout({
   children,
 }: EditorLayoutProps): ReactElement {
   const { itemName, savedText, draft, lengthStatus, hasUnsavedText, isClosing } = editor;
+  // True when the keyboard is open on a small screen with large text.
+  const [isBodyShort, setIsBodyShort] = useState(false);
+
+  function handleBodyLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_BODY_FONT_SCALE);
+    setIsBodyShort(nativeEvent.layout.height < MIN_FULL_BODY_HEIGHT * fontScale);
+  }
+
   return (
     <Screen>
       <ScreenHeader title={title} trailing={headerTrailing} />
       <KeyboardSafeView>
-        <View style={styles.body}>
+        <View onLayout={handleBodyLayout} style={styles.body}>
           <Card style={styles.card}>
-            <PassageQuote reference={reference} passage={passage} />
+            {!isBodyShort && <PassageQuote reference={reference} passage={passage} />}
             {/* The field has no maxLength, which would truncate a paste with no message. */}
             <AppTextInput
               multiline
@@ -60,13 +72,14 @@ export function EditorLayout({
               <AppText
                 variant="caption"
                 color={lengthStatus.isOverLimit ? 'danger' : 'textMuted'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.counter}
               >
                 {formatNumber(lengthStatus.characterCount)} / {formatNumber(lengthStatus.limit)}
               </AppText>
             )}
           </Card>
-          <EditorBanner editor={editor} isAutosaved={isAutosaved} />
+          {!isBodyShort && <EditorBanner editor={editor} isAutosaved={isAutosaved} />}
         </View>
         <BottomBar>{children}</BottomBar>
       </KeyboardSafeView>
