@@ -17,15 +17,15 @@ const VARIANT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   sectionLabel: 'textMuted',
 };
 
-/** At a higher scale, one long word of a title is wider than a 320 pt screen. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+/** At a higher scale, one long word, such as "Thessalonians", is wider than a card on a 320 pt screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.6, serifRow: 1.6 };
 
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
   const colorName = color ?? VARIANT_COLORS[variant] ?? 'text';
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[variantStyles[variant], colorStyles[colorName], style]}
       {...textProps}
     />

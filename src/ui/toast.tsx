@@ -17,7 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
 import { TextButton, type LabeledAction } from './text-button';
 import { createStylesHook } from './theme';
-import { RADII, SHADOWS } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, RADII, SHADOWS } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 interface Toast {
@@ -100,7 +100,13 @@ function ToastView({ toast: { message, action }, bottomOffset, onDismiss }: Toas
       style={[styles.position, { bottom: insets.bottom + bottomOffset }, !action && styles.nonInteractive]}
     >
       <View style={styles.toast}>
-        <AppText role="alert" variant="secondary" color="background" style={styles.message}>
+        <AppText
+          role="alert"
+          variant="secondary"
+          color="background"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && <TextButton label={action.label} color="background" onPress={handleActionPress} />}

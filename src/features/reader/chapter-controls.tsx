@@ -17,6 +17,7 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { MIN_TOUCH_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 interface ChapterControlsProps {
   location: ChapterLocation;
@@ -25,10 +26,11 @@ interface ChapterControlsProps {
 
 /** The toolbar's content while speech is idle. */
 export function ChapterControls({ location, onListenPress }: ChapterControlsProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <AdjacentChapterButton direction="previous" location={getPreviousChapter(location)} />
-      <Button label="Listen" icon={Play} isIconFilled isCompact onPress={onListenPress} />
+      <Button label="Listen" icon={isLargeText ? undefined : Play} isIconFilled isCompact onPress={onListenPress} />
       <AdjacentChapterButton direction="next" location={getNextChapter(location)} />
     </>
   );

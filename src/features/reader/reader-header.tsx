@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { MIN_TOUCH_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNarrowLayout } from '../../ui/use-narrow-layout';
 import { TranslationSelector } from '../translations';
 
@@ -38,6 +39,7 @@ export const ReaderHeader = memo(function ReaderHeader({
 }: ReaderHeaderProps): ReactElement {
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const { isNarrow, onLayout } = useNarrowLayout(FULL_REFERENCE_MIN_WIDTH);
+  const isLargeText = useIsLargeText();
   const reference = formatChapterReference(location);
 
   function openSheet(sheetName: SheetName): void {
@@ -62,9 +64,9 @@ export const ReaderHeader = memo(function ReaderHeader({
       >
         <Chip
           label={isNarrow ? formatShortChapterReference(location, NARROW_BOOK_NAME_LENGTH) : reference}
-          labelVariant="button"
+          labelVariant={isLargeText ? 'reference' : 'button'}
           aria-label={`${reference}, choose a chapter`}
-          trailingIcon={ChevronDown}
+          trailingIcon={isLargeText ? undefined : ChevronDown}
           onPress={() => openSheet('chapter-picker')}
         />
         <TranslationSelector displayedChapter={displayedChapter} onSelect={onTranslationSelect} />

@@ -8,6 +8,7 @@ import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useColors } from '../../../ui/theme';
 import { RADII, type ColorName } from '../../../ui/tokens';
+import { useIsLargeText } from '../../../ui/use-is-large-text';
 
 interface BookOptionProps {
   title: string;
@@ -24,6 +25,7 @@ const BAR_HEIGHT = 6;
 
 export function BookOption({ title, matchCount, bar, isSelected, onPress }: BookOptionProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       role="radio"
@@ -36,7 +38,7 @@ export function BookOption({ title, matchCount, bar, isSelected, onPress }: Book
       trailing={
         <>
           {isSelected && <Icon icon={Check} color="accent" />}
-          {bar && (
+          {bar && !isLargeText && (
             <View style={[styles.bar, { width: bar.fraction * MAX_BAR_WIDTH, backgroundColor: colors[bar.color] }]} />
           )}
           {matchCount !== null && (

@@ -7,6 +7,7 @@ import type { SearchFilter, TestamentFilter } from '../../../domain/search/searc
 import { Chip } from '../../../ui/chip';
 import { SegmentedControl, type SegmentOption } from '../../../ui/segmented-control';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
+import { useIsLargeText } from '../../../ui/use-is-large-text';
 
 interface FilterBarProps extends SearchFilter {
   onFilterChange: (filter: SearchFilter) => void;
@@ -26,6 +27,7 @@ export const FilterBar = memo(function FilterBar({
   onFilterChange,
   onOpenBookPicker,
 }: FilterBarProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const bookLabel = bookId === null ? 'All books' : getBook(bookId).name;
   return (
     <View style={styles.bar}>
@@ -39,7 +41,7 @@ export const FilterBar = memo(function FilterBar({
       <Chip
         label={bookLabel}
         aria-label={`Book: ${bookLabel}`}
-        trailingIcon={ChevronDown}
+        trailingIcon={isLargeText ? undefined : ChevronDown}
         isActive={bookId !== null}
         onPress={onOpenBookPicker}
         style={styles.bookChip}

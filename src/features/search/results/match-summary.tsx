@@ -48,5 +48,12 @@ export const MatchSummary = memo(function MatchSummary({
 
 const styles = StyleSheet.create({
   // The negative margin offsets the empty top of the sort button's touch target.
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginTop: -6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    marginTop: -6,
+  },
 });
