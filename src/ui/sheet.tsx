@@ -27,6 +27,7 @@ interface SheetProps extends PropsWithChildren {
 
 const HANDLE_HEIGHT = 16;
 const MIN_HEADER_HEIGHT = 52;
+const SHADOW_WIDTH = 32;
 const ANIMATION_CONFIG = { duration: 260 };
 // A horizontal drag belongs to a slider inside the sheet, so the sheet's pan starts only on vertical movement.
 const PAN_THRESHOLD: [number, number] = [-8, 8];
@@ -53,52 +54,54 @@ export function Sheet({
 
   return (
     <Overlay label={title} backdrop={backdrop} onClose={onClose}>
-      <View style={styles.column}>
-        <BottomSheet
-          // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={ANIMATION_CONFIG}
-          enableDynamicSizing={!hasFixedHeight}
-          snapPoints={hasFixedHeight ? [maxHeight] : undefined}
-          maxDynamicContentSize={maxHeight}
-          activeOffsetY={PAN_THRESHOLD}
-          failOffsetX={PAN_THRESHOLD}
-          enablePanDownToClose
-          onClose={onClose}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          style={styles.sheet}
-        >
-          {/* Not a sticky header: on Android, a Pressable in one loses its press after a scroll. */}
-          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
-            <AppText
-              role="heading"
-              variant="heading"
-              maxFontSizeMultiplier={1.5}
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
-              <View style={styles.closeCircle}>
-                <Icon icon={X} size={17} />
-              </View>
-            </Touchable>
-          </View>
-          <BottomSheetScrollView
-            key={contentKey}
-            onContentSizeChange={(_width: number, height: number) =>
-              onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
-            }
+      <View style={styles.shadowArea}>
+        <View style={styles.column}>
+          <BottomSheet
+            // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION_CONFIG}
+            enableDynamicSizing={!hasFixedHeight}
+            snapPoints={hasFixedHeight ? [maxHeight] : undefined}
+            maxDynamicContentSize={maxHeight}
+            activeOffsetY={PAN_THRESHOLD}
+            failOffsetX={PAN_THRESHOLD}
+            enablePanDownToClose
+            onClose={onClose}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={styles.sheet}
           >
-            <View style={[styles.content, { paddingTop: headerHeight + 4, paddingBottom: insets.bottom + 16 }]}>
-              {children}
+            {/* Not a sticky header: on Android, a Pressable in one loses its press after a scroll. */}
+            <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.5}
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
+                <View style={styles.closeCircle}>
+                  <Icon icon={X} size={17} />
+                </View>
+              </Touchable>
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              key={contentKey}
+              onContentSizeChange={(_width: number, height: number) =>
+                onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
+              }
+            >
+              <View style={[styles.content, { paddingTop: headerHeight + 4, paddingBottom: insets.bottom + 16 }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
       </View>
     </Overlay>
   );
@@ -114,8 +117,17 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+  // BottomSheet clips to its parent, so the column includes the shadow at each side. On a phone that part is off screen.
+  shadowArea: { flex: 1, marginHorizontal: -SHADOW_WIDTH, pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH + 2 * SHADOW_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
   sheet: {
+    marginHorizontal: SHADOW_WIDTH,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
