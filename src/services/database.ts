@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { createChangeEmitter } from './change-emitter';
 import type { Unsubscribe } from './subscription';
+import { isCorruptionError } from '../domain/corruption-error';
 
 export type SqlValue = string | number | null;
 
@@ -31,15 +32,6 @@ export interface Database extends SqliteDriver {
   runInTransaction<Result>(callback: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Calls `listener` whenever a statement fails with a corruption error. The statement still rejects. */
   addCorruptionListener(listener: () => void): Unsubscribe;
-}
-
-/** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. expo-sqlite reports the result code only inside the message. */
-const CORRUPTION_PATTERN =
-  /file is not a database|database disk image is malformed|malformed database schema|vtable constructor failed|fts5: corrupt/;
-
-/** The error does not say whether the damaged file is `user.db` or the attached Bible file. */
-export function isCorruptionError(error: unknown): boolean {
-  return CORRUPTION_PATTERN.test(String(error));
 }
 
 /** Wraps `driver` in a first-in, first-out statement queue, so no unrelated statement joins a transaction. */

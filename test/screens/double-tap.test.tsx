@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { restoreBackup } from '../../src/data/backup/backup-store';
 import { listDraftRecords } from '../../src/data/drafts/draft-store';
 import { countLessons } from '../../src/data/lessons/lesson-store';
-import { BACKUP_V1 } from '../fixtures';
+import { BACKUP_V1, BACKUP_V1_TEXT } from '../fixtures';
 import { enterText, pressButton, pressTab, runAction } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
@@ -194,5 +194,34 @@ describe('sharing', () => {
     await pressButtonTwice('Share');
 
     expect(shareService.images).toHaveLength(1);
+  });
+});
+
+describe('backup', () => {
+  it.each([/^Export backup/, /^Export notes/])('shares one file for %s', async (buttonName) => {
+    const { shareService } = await renderWithLesson('/backup');
+
+    await pressButtonTwice(buttonName);
+
+    expect(shareService.textFiles).toHaveLength(1);
+  });
+
+  it('opens one file picker', async () => {
+    const { fileService } = await renderApp({ initialUrl: '/backup' });
+    const pickFileSpy = jest.spyOn(fileService, 'pickFile');
+
+    await pressButtonTwice('Restore from backup');
+
+    expect(pickFileSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports the records that the first restore added', async () => {
+    const { fileService } = await renderApp({ initialUrl: '/backup' });
+    fileService.setPickedText('backup.json', BACKUP_V1_TEXT);
+    await pressButton('Restore from backup');
+
+    await pressButtonTwice('Restore');
+
+    expect(screen.getByRole('listitem', { name: 'Notes' })).toHaveTextContent('Notes2');
   });
 });

@@ -1,4 +1,5 @@
-import { isCorruptionError, type SqlExecutor } from '../../services/database';
+import { isCorruptionError } from '../../domain/corruption-error';
+import type { SqlExecutor } from '../../services/database';
 
 /** The user database opens and migrates, but part of it is corrupt. */
 export class IntegrityCheckError extends Error {

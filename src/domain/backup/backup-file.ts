@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './backup';
 
-export const MAX_BACKUP_MEGABYTE_COUNT = 50;
-export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;
+export const MAX_UNRECOGNIZED_FILE_MEGABYTE_COUNT = 50;
+export const MAX_UNRECOGNIZED_FILE_BYTE_COUNT = MAX_UNRECOGNIZED_FILE_MEGABYTE_COUNT * 1024 * 1024;
 
 export type BackupRejection =
   | { status: 'oversized' | 'empty' | 'foreign' | 'malformed' | 'newerVersion' }

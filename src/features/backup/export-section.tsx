@@ -6,6 +6,7 @@ import { ExportRow } from './export-row';
 import { SectionFootnote } from './section-footnote';
 import { useExportBackup, useExportNotes } from '../../data/backup/backup-queries';
 import type { ProgressListener } from '../../data/backup/progress';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { ListGroup } from '../../ui/list-group';
 import { SectionHeader } from '../../ui/section-header';
 import { useShowToast } from '../../ui/toast';
@@ -13,11 +14,13 @@ import { useShowToast } from '../../ui/toast';
 export function ExportSection(): ReactElement {
   const backupExport = useExportBackup();
   const notesExport = useExportNotes();
+  const startBackupExport = useExclusiveMutate(backupExport);
+  const startNotesExport = useExclusiveMutate(notesExport);
   const showToast = useShowToast();
   const isExporting = backupExport.isPending || notesExport.isPending;
 
   function exportNotes(onProgress: ProgressListener): void {
-    notesExport.mutate(onProgress, {
+    startNotesExport(onProgress, {
       onSuccess: ({ isEmpty }) => {
         if (isEmpty) showToast({ message: 'You have no notes, reflections or highlights to export yet.' });
       },
@@ -34,7 +37,7 @@ export function ExportSection(): ReactElement {
           subtitle="Everything, to restore later"
           disabled={isExporting}
           isPending={backupExport.isPending}
-          onExport={backupExport.mutate}
+          onExport={startBackupExport}
         />
         <ExportRow
           icon={FileText}

@@ -1,12 +1,12 @@
 import { match } from 'ts-pattern';
 
-import { MAX_BACKUP_MEGABYTE_COUNT, type BackupRejection } from '../../domain/backup/backup-file';
+import { MAX_UNRECOGNIZED_FILE_MEGABYTE_COUNT, type BackupRejection } from '../../domain/backup/backup-file';
 
 export function describeRejection(rejection: BackupRejection, fileName: string): { title: string; message: string } {
   const { title, cause } = match(rejection)
     .with({ status: 'oversized' }, () => ({
       title: 'This file isn’t a backup',
-      cause: `is over ${MAX_BACKUP_MEGABYTE_COUNT} MB and doesn’t begin like a backup. Choose a file made with “Export backup”.`,
+      cause: `is over ${MAX_UNRECOGNIZED_FILE_MEGABYTE_COUNT} MB and doesn’t begin like a backup. Choose a file made with “Export backup”.`,
     }))
     .with({ status: 'empty' }, () => ({
       title: 'This file is empty',

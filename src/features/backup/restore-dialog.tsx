@@ -6,6 +6,7 @@ import { RecordCountList } from './record-count-list';
 import { RestoreReport } from './restore-report';
 import { useRestoreBackup } from '../../data/backup/backup-queries';
 import { INITIAL_PROGRESS } from '../../data/backup/progress';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import type { Backup } from '../../domain/backup/backup';
 import { countRecords } from '../../domain/backup/record-counts';
 import { formatFailureMessage } from '../../domain/failure-message';
@@ -25,7 +26,9 @@ interface RestoreDialogProps {
 
 /** Shows the contents of `backup`, restores it on confirmation, and reports the result. */
 export function RestoreDialog({ backup, onClose }: RestoreDialogProps): ReactElement {
-  const { data: result, error, isPending, mutate: restoreBackup } = useRestoreBackup(backup);
+  const backupRestore = useRestoreBackup(backup);
+  const { data: result, error, isPending } = backupRestore;
+  const restoreBackup = useExclusiveMutate(backupRestore);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const counts = countRecords(backup);
 

@@ -6,6 +6,7 @@ import { describeRejection } from './rejection-description';
 import { RestoreDialog } from './restore-dialog';
 import { SectionFootnote } from './section-footnote';
 import { usePickBackup } from '../../data/backup/backup-queries';
+import { useExclusiveMutate } from '../../data/use-exclusive-mutate';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
@@ -13,7 +14,9 @@ import { SectionHeader } from '../../ui/section-header';
 import { useColors } from '../../ui/theme';
 
 export function RestoreSection(): ReactElement {
-  const { data: pickedBackup, isPending, mutate: pickBackup, reset: discardPickedBackup } = usePickBackup();
+  const backupPick = usePickBackup();
+  const { data: pickedBackup, isPending, reset: discardPickedBackup } = backupPick;
+  const pickBackup = useExclusiveMutate(backupPick);
   const colors = useColors();
   return (
     <>

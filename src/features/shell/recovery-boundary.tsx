@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { useDatabaseRecovery } from './database-recovery';
-import { isCorruptionError } from '../../services/database';
+import { isCorruptionError } from '../../domain/corruption-error';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';

@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 
 import { prepareUserDatabase, UnsupportedSchemaVersionError } from '../../data/migrations/prepare-user-database';
 import { assertUserDatabaseIntegrity, IntegrityCheckError } from '../../data/user-data/user-database-integrity';
-import { isCorruptionError } from '../../services/database';
+import { isCorruptionError } from '../../domain/corruption-error';
 import type { Services } from '../../services/services';
 import { FONT_ASSETS } from '../../ui/font-assets';
 
