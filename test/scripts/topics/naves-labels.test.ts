@@ -59,6 +59,11 @@ it('corrects a misspelled word', () => {
 
 it.each([
   ['Unclassified scriptures relating to', 'Other passages'],
+  ['Figurative', 'Figurative uses'],
+  ['Symbolical of righteousness', 'Symbolic of righteousness'],
+  ['Instances of stoning', 'Examples of stoning'],
+  ['Called Tolad in', 'Called Tolad'],
+  ['A mountain mentioned in', 'A mountain'],
   ['Sashes (R. V.)', 'Sashes (Revised Version)'],
   ['Translated “tablets” in A. V', 'Translated “tablets” in the King James Version'],
   ['Margin R. V.', 'Margin Revised Version'],
