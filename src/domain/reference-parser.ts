@@ -41,7 +41,10 @@ const VERSIFICATION = 'kjv';
 /** The library ignores a higher chapter number, where it reports this one as out of range. */
 const MAX_PARSED_NUMBER = 199;
 
-// Construction is slow on Hermes, so it waits for the first text that has a digit.
+/** A reference has a number after its book name, unless it is like "23rd Psalm". */
+const REFERENCE_HINT_PATTERN = /[a-z][^a-z\d]*\d|\d(?:st|nd|rd|th) (?:ps|ch)/i;
+
+// Construction is slow without a JIT compiler, so it waits for the first text that can be a reference.
 const getParser = once(() =>
   new BcvParser(englishLanguage).set_options({
     versification_system: VERSIFICATION,
@@ -89,9 +92,17 @@ export function formatReferenceProblem(problem: ReferenceProblem): string {
   }
 }
 
+/** Returns each part of `text` that the library reads as a reference, or as a list of them. */
+export function listReferenceTexts(text: string): string[] {
+  return listSequences(text).map(({ indices: [start, end] }) => text.slice(start, end));
+}
+
+function listSequences(text: string): PassageSequence[] {
+  return REFERENCE_HINT_PATTERN.test(text) ? getParser().parse(text).parsed_entities() : [];
+}
+
 function listPassages(text: string): Passage[] {
-  if (!/\d/.test(text)) return [];
-  const sequences: PassageSequence[] = getParser().parse(text).parsed_entities();
+  const sequences = listSequences(text);
   const unparsedText = sequences.reduceRight(
     (remainder, { indices: [start, end] }) => remainder.slice(0, start) + remainder.slice(end),
     text,

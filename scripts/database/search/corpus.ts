@@ -31,6 +31,14 @@ export function readCorpus(connection: BetterSqlite3.Database): ParallelVerse[] 
   }));
 }
 
+/** Returns the title of each psalm that has one, by chapter. */
+export function readPsalmTitles(connection: BetterSqlite3.Database): Map<number, Wording> {
+  const rows = connection
+    .prepare<[], { chapter: number; text: string }>('SELECT chapter, text FROM psalm_titles')
+    .all();
+  return new Map(rows.map(({ chapter, text }) => [chapter, createWording(text)]));
+}
+
 export function listWordings({ asv, kjv, web }: ParallelVerse): Wording[] {
   return [asv, kjv, web];
 }

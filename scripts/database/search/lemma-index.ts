@@ -1,6 +1,6 @@
 import type BetterSqlite3 from 'better-sqlite3';
 
-import type { ParallelVerse } from './corpus';
+import type { ParallelVerse, Wording } from './corpus';
 import { listLemmas, listSecondarySpellings, type Vocabulary } from './vocabulary';
 import { getWordingLemma } from '../../../src/domain/search/function-words';
 import { listPairTokens } from '../../../src/domain/search/index-term';
@@ -17,10 +17,8 @@ export function buildLemmaIndex(
   connection.exec(`CREATE VIRTUAL TABLE lemmas_fts USING fts5(asv, kjv_and_web, content='', tokenize='ascii')`);
   const insertVerse = connection.prepare('INSERT INTO lemmas_fts (rowid, asv, kjv_and_web) VALUES (?, ?, ?)');
   corpus.forEach(({ asv, kjv, web }, verseIndex) => {
-    const secondaryLemmas = listSecondarySpellings(vocabulary, asv).map(({ lemma }) => lemma);
-    const asvSegments = [listLemmas(vocabulary, asv).join(' '), ...secondaryLemmas];
     const otherSegments = [kjv, web].map((wording) => listLemmas(vocabulary, wording).map(getWordingLemma).join(' '));
-    insertVerse.run(BigInt(verseIndex), asvSegments.join(SEGMENT_SEPARATOR), otherSegments.join(SEGMENT_SEPARATOR));
+    insertVerse.run(BigInt(verseIndex), formatAsvLemmas(vocabulary, asv), otherSegments.join(SEGMENT_SEPARATOR));
   });
   connection.exec(`INSERT INTO lemmas_fts (lemmas_fts) VALUES ('optimize')`);
 }
@@ -39,4 +37,22 @@ export function buildLemmaPairIndex(
     insertVerse.run(BigInt(verseIndex), listPairTokens(listLemmas(vocabulary, asv)).join(' '));
   });
   connection.exec(`INSERT INTO lemma_pairs_fts (lemma_pairs_fts) VALUES ('optimize')`);
+}
+
+/** Creates `psalm_titles_fts`, whose rowid is the chapter. */
+export function buildPsalmTitleIndex(
+  connection: BetterSqlite3.Database,
+  psalmTitles: ReadonlyMap<number, Wording>,
+  vocabulary: Vocabulary,
+): void {
+  connection.exec(
+    `CREATE VIRTUAL TABLE psalm_titles_fts USING fts5(lemmas, content='', columnsize=0, tokenize='ascii')`,
+  );
+  const insertTitle = connection.prepare('INSERT INTO psalm_titles_fts (rowid, lemmas) VALUES (?, ?)');
+  for (const [chapter, title] of psalmTitles) insertTitle.run(BigInt(chapter), formatAsvLemmas(vocabulary, title));
+}
+
+function formatAsvLemmas(vocabulary: Vocabulary, wording: Wording): string {
+  const secondaryLemmas = listSecondarySpellings(vocabulary, wording).map(({ lemma }) => lemma);
+  return [listLemmas(vocabulary, wording).join(' '), ...secondaryLemmas].join(SEGMENT_SEPARATOR);
 }

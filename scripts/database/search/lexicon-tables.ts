@@ -1,7 +1,7 @@
 import type BetterSqlite3 from 'better-sqlite3';
 import { z } from 'zod';
 
-import { listWordings, type ParallelVerse } from './corpus';
+import { listWordings, type ParallelVerse, type Wording } from './corpus';
 import { buildRelatedLemmas, readAsvWords } from './related-words';
 import { getFormLemma, listSecondarySpellings, type Vocabulary } from './vocabulary';
 import { readPackageData } from '../../../server/sources/package-data';
@@ -16,6 +16,7 @@ const ENGLISH_WORD_LISTS = [10, 20, 35, 40, 50].flatMap((level) => [
 export function buildLexiconTables(
   connection: BetterSqlite3.Database,
   corpus: readonly ParallelVerse[],
+  psalmTitles: readonly Wording[],
   vocabulary: Vocabulary,
 ): void {
   connection.exec(`
@@ -33,7 +34,7 @@ export function buildLexiconTables(
       asv_words TEXT NOT NULL -- JSON array of the words to offer instead
     ) WITHOUT ROWID;
   `);
-  const spellingsByLemma = collectAsvSpellings(corpus, vocabulary);
+  const spellingsByLemma = collectSpellings([...corpus.map(({ asv }) => asv), ...psalmTitles], vocabulary);
   const occurrenceCounts = countOccurrences(corpus);
   const relatedLemmas = buildRelatedLemmas(corpus, vocabulary);
   const asvWords = readAsvWords(vocabulary);
@@ -67,13 +68,13 @@ export function buildEnglishWords(connection: BetterSqlite3.Database, { lemmasBy
     .run(JSON.stringify(otherWords));
 }
 
-function collectAsvSpellings(corpus: readonly ParallelVerse[], vocabulary: Vocabulary): Map<string, Set<string>> {
+function collectSpellings(wordings: readonly Wording[], vocabulary: Vocabulary): Map<string, Set<string>> {
   const spellingsByLemma = new Map<string, Set<string>>();
-  for (const { asv } of corpus) {
-    const primarySpellings = asv.words
+  for (const wording of wordings) {
+    const primarySpellings = wording.words
       .flatMap(({ parts }) => parts)
       .map((spelling) => ({ spelling, lemma: getFormLemma(vocabulary, spelling) }));
-    for (const { spelling, lemma } of [...primarySpellings, ...listSecondarySpellings(vocabulary, asv)]) {
+    for (const { spelling, lemma } of [...primarySpellings, ...listSecondarySpellings(vocabulary, wording)]) {
       spellingsByLemma.set(lemma, (spellingsByLemma.get(lemma) ?? new Set<string>()).add(spelling));
     }
   }

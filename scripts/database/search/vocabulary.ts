@@ -6,6 +6,7 @@ import {
   listSpellingCandidates,
   listVerbCandidates,
 } from '../../../src/domain/search/inflections';
+import { listLookupForms } from '../../../src/domain/search/lexicon';
 
 export interface Vocabulary {
   /** Every known word form. */
@@ -28,8 +29,15 @@ interface KnownWords {
 /** Matches the plural name of a people or a party, such as "Levites" and "Pharisees". */
 const GROUP_NAME_PATTERN = /(ite|an|ee|ine|ene|ile|ew|eek)s$/;
 
-/** Assigns a lemma to each word of `corpus`, and to `extraForms`, which no translation needs to use. */
-export function buildVocabulary(corpus: readonly ParallelVerse[], extraForms: readonly string[]): Vocabulary {
+/**
+ * Assigns a lemma to each word of `corpus`, and to `extraForms`, which no translation needs to use. Each other form in
+ * `lookupForms` takes the lemma that a query would find for it, so adding one changes no match.
+ */
+export function buildVocabulary(
+  corpus: readonly ParallelVerse[],
+  extraForms: readonly string[],
+  lookupForms: readonly string[],
+): Vocabulary {
   const { lemmasByForm: listedLemmas, extraLemmasBySpelling } = readListedVocabulary();
   const knownWords = collectKnownWords(corpus.flatMap(listWordings), [...listedLemmas.keys(), ...extraForms]);
 
@@ -41,10 +49,12 @@ export function buildVocabulary(corpus: readonly ParallelVerse[], extraForms: re
     return baseForm ? resolveLemma(baseForm) : form;
   }
 
-  return {
-    lemmasByForm: new Map([...knownWords.forms].map((form) => [form, resolveLemma(form)])),
-    extraLemmasBySpelling,
-  };
+  const lemmasByForm = new Map([...knownWords.forms].map((form) => [form, resolveLemma(form)]));
+  for (const form of lookupForms) {
+    const knownForm = listLookupForms(form).find((lookupForm) => knownWords.forms.has(lookupForm));
+    lemmasByForm.set(form, knownForm ? resolveLemma(knownForm) : form);
+  }
+  return { lemmasByForm, extraLemmasBySpelling };
 }
 
 export function getFormLemma({ lemmasByForm }: Vocabulary, form: string): string {

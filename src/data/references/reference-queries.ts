@@ -4,7 +4,7 @@ import { resolveReference, type ReferenceResult } from './reference-store';
 import { getQueryStatus } from '../../domain/search/search-request';
 import { useServices } from '../../services/services-context';
 
-/** `data` is null when `query` is not a reference. */
+/** `data` is null when `query` names no passage. */
 export function useReference(query: string): UseQueryResult<ReferenceResult | null> {
   const { database } = useServices();
   return useQuery({

@@ -1,4 +1,5 @@
-import { parseReference, type ReferenceProblem } from '../../domain/reference-parser';
+import type { ReferenceProblem } from '../../domain/reference-parser';
+import { findQueryReference } from '../../domain/search/query-reference';
 import type { Verse } from '../../domain/verse';
 import type { VerseRange } from '../../domain/verse-id';
 import type { SqlExecutor } from '../../services/database';
@@ -11,9 +12,9 @@ export interface ReferencePassage {
 
 export type ReferenceResult = { kind: 'passage'; passages: ReferencePassage[] } | ReferenceProblem;
 
-/** Parses `text` and loads the verses that it names. Resolves to null when `text` is not a reference. */
+/** Loads the passages that `text` names. Resolves to null when it names none. */
 export async function resolveReference(executor: SqlExecutor, text: string): Promise<ReferenceResult | null> {
-  const reference = parseReference(text);
+  const reference = findQueryReference(text);
   if (reference?.kind !== 'passage') return reference;
 
   const verseLists = await listVersesInRanges(executor, reference.ranges);

@@ -67,19 +67,22 @@ async function loadCandidates(
     `SELECT typed.value AS typedForm, (
        SELECT json_group_array(json_object('form', form, 'occurrenceCount', occurrence_count))
        FROM (
-         SELECT form, occurrence_count
-         FROM word_forms
-         WHERE instr(form, typed.value) = 1
-           OR (abs(length(form) - length(typed.value)) <= ?
-             AND (unicode(form) = unicode(typed.value) OR substr(form, -2) = substr(typed.value, -2)))
+         SELECT form, occurrence_count FROM word_forms
+         WHERE form BETWEEN substr(typed.value, 1, 1) AND substr(typed.value, 1, 1) || '~'
+           AND (abs(length(form) - length(typed.value)) <= ? OR instr(form, typed.value) = 1)
+         UNION ALL
+         SELECT form, occurrence_count FROM word_forms
+         WHERE substr(form, -2) = substr(typed.value, -2) AND abs(length(form) - length(typed.value)) <= ?
+           AND unicode(form) != unicode(typed.value)
          UNION ALL
          SELECT head.form || ' ' || tail.form, min(head.occurrence_count, tail.occurrence_count)
          FROM word_forms AS head
          CROSS JOIN word_forms AS tail ON tail.form = substr(typed.value, length(head.form) + 1)
-         WHERE instr(typed.value, head.form) = 1 AND min(head.occurrence_count, tail.occurrence_count) >= ?)
+         WHERE head.form BETWEEN substr(typed.value, 1, 1) AND typed.value AND instr(typed.value, head.form) = 1
+           AND min(head.occurrence_count, tail.occurrence_count) >= ?)
      ) AS candidates
      FROM json_each(?) AS typed`,
-    [MAX_LENGTH_DIFFERENCE, MIN_SPLIT_WORD_OCCURRENCE_COUNT, JSON.stringify(forms)],
+    [MAX_LENGTH_DIFFERENCE, MAX_LENGTH_DIFFERENCE, MIN_SPLIT_WORD_OCCURRENCE_COUNT, JSON.stringify(forms)],
   );
   return new Map(rows.map(({ typedForm, candidates }) => [typedForm, JSON.parse(candidates)]));
 }

@@ -1,27 +1,57 @@
 import { compact } from 'es-toolkit/array/compact';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { splitWords } from '../../domain/search/normalizer';
+import { replaceWords } from '../../domain/search/query-rewriting';
 import { buildTopicPath, type TopicSummary } from '../../domain/topics/topic';
 import { getTopicKey, getTopicSlug, listQueryKeys } from '../../domain/topics/topic-key';
 import type { SqlExecutor } from '../../services/database';
+import { analyzeQuery } from '../search/lexicon-store';
+import { checkSpelling } from '../search/spelling-store';
 
 type TopicSummaryRow = Omit<TopicSummary, 'isTheme'> & { isTheme: 0 | 1 };
 
 const SUMMARY_COLUMNS = 'slug, NULL AS subtopicId, title, is_theme AS isTheme, passage_count AS passageCount';
 
-/** Returns the topic or subtopic that the whole of `query` names, or null. */
+/** Returns the topic or subtopic that the whole of `query` names, as typed or with its spelling corrected, or null. */
 export async function findTopicForQuery(executor: SqlExecutor, query: string): Promise<TopicSummary | null> {
-  const [row] = await executor.selectRows<TopicSummaryRow>(
-    `SELECT topics.slug, topic_aliases.subtopic_id AS subtopicId, topic_aliases.title, topics.is_theme AS isTheme,
-       coalesce(subtopics.passage_count, topics.passage_count) AS passageCount
-     FROM json_each(?) AS candidate
-     CROSS JOIN topic_aliases ON topic_aliases.alias_key = candidate.value
-     JOIN topics ON topics.id = topic_aliases.topic_id
-     LEFT JOIN subtopics ON subtopics.id = topic_aliases.subtopic_id
-     ORDER BY candidate.key LIMIT 1`,
-    [JSON.stringify(listQueryKeys(query))],
+  const { topic, hasMisspelledWord } = await lookUpTopic(executor, query);
+  if (topic || !hasMisspelledWord) return topic;
+
+  const { corrections } = await checkSpelling(executor, await analyzeQuery(executor, query));
+  if (corrections.size === 0) return null;
+  return (await lookUpTopic(executor, replaceWords(query, corrections))).topic;
+}
+
+/** One statement answers both questions, because most queries name no topic and need no correction. */
+async function lookUpTopic(
+  executor: SqlExecutor,
+  query: string,
+): Promise<{ topic: TopicSummary | null; hasMisspelledWord: boolean }> {
+  const keys = listQueryKeys(query);
+  if (keys.length === 0) return { topic: null, hasMisspelledWord: false };
+
+  // The start of a known word is half-typed, not misspelled. '~' sorts after every letter and digit.
+  const [row] = await executor.selectRows<(TopicSummaryRow | { slug: null }) & { hasMisspelledWord: 0 | 1 }>(
+    `SELECT topic.*, hasMisspelledWord
+     FROM (
+       SELECT count(*) > 0 AS hasMisspelledWord FROM json_each(?) AS word
+       WHERE word.value NOT IN english_words
+         AND NOT EXISTS (SELECT 1 FROM word_forms WHERE form BETWEEN word.value AND word.value || '~'))
+     LEFT JOIN (
+       SELECT topics.slug, topic_aliases.subtopic_id AS subtopicId, topic_aliases.title, topics.is_theme AS isTheme,
+         coalesce(subtopics.passage_count, topics.passage_count) AS passageCount
+       FROM json_each(?) AS candidate
+       CROSS JOIN topic_aliases ON topic_aliases.alias_key = candidate.value
+       JOIN topics ON topics.id = topic_aliases.topic_id
+       LEFT JOIN subtopics ON subtopics.id = topic_aliases.subtopic_id
+       ORDER BY candidate.key LIMIT 1) AS topic`,
+    [JSON.stringify(splitWords(query).flatMap(({ parts }) => parts)), JSON.stringify(keys)],
   );
-  return row ? parseSummaryRow(row) : null;
+  return {
+    topic: row && row.slug !== null ? parseSummaryRow(row) : null,
+    hasMisspelledWord: row?.hasMisspelledWord === 1,
+  };
 }
 
 /**
@@ -67,6 +97,6 @@ export async function listFeaturedThemes(executor: SqlExecutor): Promise<TopicSu
   return rows.map(parseSummaryRow);
 }
 
-function parseSummaryRow(row: TopicSummaryRow): TopicSummary {
-  return { ...row, isTheme: row.isTheme === 1 };
+function parseSummaryRow({ slug, subtopicId, title, isTheme, passageCount }: TopicSummaryRow): TopicSummary {
+  return { slug, subtopicId, title, isTheme: isTheme === 1, passageCount };
 }

@@ -5,19 +5,24 @@ const FUNCTION_WORDS = new Set(
    where which who whom whose will with would ye yet you your`.split(/\s+/),
 );
 
+const UBIQUITOUS_WORDS = new Set(['the', 'and', 'of', 'to', 'in', 'that', 'a', 'for']);
+
 /** Words that translations exchange freely, each with the one that stands for it in the KJV and WEB columns. */
 const INTERCHANGEABLE_LEMMAS = new Map([
   ['jehovah', 'lord'],
   ['yahweh', 'lord'],
   ['yah', 'lord'],
-  ['unto', 'to'],
-  ['upon', 'on'],
   ['shall', 'will'],
 ]);
 
 /** Returns true for articles, pronouns, prepositions and the like, which do not identify a verse by themselves. */
 export function isFunctionWord(word: string): boolean {
   return FUNCTION_WORDS.has(word);
+}
+
+/** Returns true for the function words that are in so many verses that they only count as part of a phrase. */
+export function isUbiquitousWord(word: string): boolean {
+  return UBIQUITOUS_WORDS.has(word);
 }
 
 /** Returns the lemma under which suggestions compare `lemma` across translations. */

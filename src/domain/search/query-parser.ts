@@ -27,9 +27,12 @@ interface Segment {
 /** Matches a quoted phrase with an optional minus sign, or a run of other characters. An unpaired quote is skipped. */
 const SEGMENT_PATTERN = /-?"[^"]*"|[^\s"]+/g;
 
+/** Matches ‘son of man’, but not the apostrophes of "Moses’ brother’s". */
+const SINGLE_QUOTED_PATTERN = /(?<=^|[\s-])['‘](\S.*?)['’](?=\s|$)/g;
+
 /** Parses words, `"phrases"`, `OR`, `-exclusions` and `prefix*`. Every string is a valid input. */
 export function parseQuery(query: string): QueryTerm[] {
-  const segmentTexts = query.replace(/[“”„«»]/g, '"').match(SEGMENT_PATTERN) ?? [];
+  const segmentTexts = foldQuotes(query).match(SEGMENT_PATTERN) ?? [];
   const segments = segmentTexts
     .map((text) => ({ text, words: splitWords(text) }))
     .filter(({ words }) => words.length > 0);
@@ -69,6 +72,12 @@ export function createWordTerms(words: Word[], operator: Operator, endsWithPrefi
     word,
     isPrefix: endsWithPrefix && index === words.length - 1,
   }));
+}
+
+/** Single quotes mark a phrase only in a query with no double quotes, where they cannot be a nested quotation. */
+function foldQuotes(query: string): string {
+  const text = query.replace(/[“”„«»]/g, '"');
+  return text.includes('"') ? text : text.replace(SINGLE_QUOTED_PATTERN, '"$1"');
 }
 
 function parseSegment({ text, words }: Segment, precedingOperator: Operator, isLastSegment: boolean): QueryTerm[] {

@@ -6,7 +6,7 @@ import type { Snippet } from './snippet';
 /** Best match order stops here. Bible order has no limit. */
 export const MAX_RANKED_MATCH_COUNT = 500;
 
-/** Verses are suggested when a search has fewer matches than this. */
+/** Similar verses and corrections are suggested when a search has fewer matches than this. */
 export const SUGGESTION_MATCH_THRESHOLD = 10;
 
 export const MAX_SUGGESTION_COUNT = 10;

@@ -14,6 +14,9 @@ export const MAX_LENGTH_DIFFERENCE = 2;
 /** Swapped, doubled and similar-sounding letters are the most common mistakes, so they cost less than one edit. */
 const COMMON_MISTAKE_COST = 0.6;
 
+/** A given letter is more often left out than replaced by another given letter. */
+const OMISSION_COST = 0.8;
+
 const COMPLETION_COST = 0.9;
 
 /** A word tolerates one edit for this many letters. */
@@ -50,7 +53,8 @@ function getMistakeCost(typedForm: string, correctForm: string, maxCost: number)
   if (editDistance * COMMON_MISTAKE_COST > maxCost) return editDistance;
   if (removeDoubledLetters(typedForm) === removeDoubledLetters(correctForm)) return COMMON_MISTAKE_COST;
   const soundsAlike = buildSoundKey(typedForm) === buildSoundKey(correctForm);
-  return soundsAlike ? editDistance * COMMON_MISTAKE_COST : editDistance;
+  if (soundsAlike) return editDistance * COMMON_MISTAKE_COST;
+  return editDistance === 1 && typedForm.length < correctForm.length ? OMISSION_COST : editDistance;
 }
 
 function isTransposition(left: string, right: string): boolean {

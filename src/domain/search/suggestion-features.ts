@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { windowed } from 'es-toolkit/array/windowed';
 
 import { listIncludedEntries, type AnalyzedQuery } from './analyzed-query';
-import { getWordingLemma, isFunctionWord } from './function-words';
+import { getWordingLemma, isFunctionWord, isUbiquitousWord } from './function-words';
 import { quotePhrase } from './index-term';
 import type { LexiconEntry } from './lexicon';
 
@@ -15,9 +15,6 @@ export interface Feature {
   /** Words that earn partial credit in a verse that lacks the typed one. */
   relatedWords: { expression: string; similarity: number }[];
 }
-
-/** Words found in so many verses that they only count as part of a pair or a triple. */
-const UBIQUITOUS_LEMMAS = new Set(['the', 'and', 'of', 'to', 'in', 'that', 'a', 'for']);
 
 /** The most words that may separate two words that the query has next to each other, function words aside. */
 const MAX_NEARBY_DISTANCE = 3;
@@ -31,7 +28,7 @@ export function listFeatures(query: AnalyzedQuery): Feature[] {
   const words = listIncludedEntries(query).slice(0, MAX_WORD_COUNT);
   const lemmas = words.map(({ lemma }) => getWordingLemma(lemma));
   const contentWords = words.filter(({ lemma }) => !isFunctionWord(lemma));
-  const functionLemmas = lemmas.filter((lemma) => isFunctionWord(lemma) && !UBIQUITOUS_LEMMAS.has(lemma));
+  const functionLemmas = lemmas.filter((lemma) => isFunctionWord(lemma) && !isUbiquitousWord(lemma));
   const features = [
     ...contentWords.map(createWordFeature),
     ...functionLemmas.map((lemma) => createPhraseFeature('functionWord', [lemma])),

@@ -27,6 +27,8 @@ describe('words', () => {
     ['love your neighbor as yourself', 41_012_031],
     ['leaf healing', 66_022_002],
     ['shepherding Jehovah want', 19_023_001],
+    ['come to me heavy laden', 40_011_028],
+    ['casting anxiety on him', 60_005_007],
   ])('matches the other word forms of %s', async (query, verseId) => {
     expect(await listAllMatchIds(query)).toContain(verseId);
   });
@@ -112,9 +114,12 @@ describe('prefixes', () => {
 });
 
 describe('operators', () => {
-  it.each(['"new Jerusalem"', '“new Jerusalem”'])('matches only the exact phrase %s', async (query) => {
-    expect(await listAllMatchIds(query)).toEqual([66_003_012, 66_021_002]);
-  });
+  it.each(['"new Jerusalem"', '“new Jerusalem”', '‘new Jerusalem’'])(
+    'matches only the exact phrase %s',
+    async (query) => {
+      expect(await listAllMatchIds(query)).toEqual([66_003_012, 66_021_002]);
+    },
+  );
 
   it('matches a phrase with repeated words', async () => {
     expect(await listAllMatchIds('"I am that I am"')).toEqual([2_003_014]);

@@ -1,4 +1,14 @@
-import { listHighlightedTexts, listRankedIds, listSuggestedIds, searchSuggestions } from './search-support';
+import {
+  countMatches,
+  database,
+  driver,
+  listHighlightedTexts,
+  listRankedIds,
+  listSuggestedIds,
+  searchMatches,
+  searchSuggestions,
+} from './search-support';
+import { findSuggestions } from '../../../src/data/search/suggestion-store';
 
 async function listFirstFiveIds(query: string) {
   return [...(await listRankedIds(query)), ...(await listSuggestedIds(query))].slice(0, 5);
@@ -61,7 +71,7 @@ describe('suggested verses', () => {
     expect(await listSuggestedIds('the Lord is my shepherd -want')).not.toContain(19_023_001);
   });
 
-  it('suggests no verses beside ten or more matches', async () => {
+  it('suggests no similar verses beside ten or more matches', async () => {
     expect(await listSuggestedIds('hell')).toEqual([]);
   });
 
@@ -79,12 +89,91 @@ describe('suggested verses', () => {
   });
 });
 
+describe('well-known verses beside many matches', () => {
+  it.each([
+    ['the fear of the Lord', 20_001_007],
+    ['do not judge', 40_007_001],
+    ['I am who I am', 2_003_014],
+  ])('suggests the verse that %s quotes from the KJV or WEB', async (query, verseId) => {
+    expect(await listSuggestedIds(query)).toContain(verseId);
+  });
+
+  it('respects the filter', async () => {
+    expect(await listSuggestedIds('I am who I am', { testament: 'NT' })).toEqual([]);
+  });
+
+  it('runs no statement for a query of two words', async () => {
+    const matches = await searchMatches('God love');
+    const initialCount = driver.statements.length;
+
+    await findSuggestions(database, matches);
+
+    expect(driver.statements).toHaveLength(initialCount);
+  });
+});
+
+describe('psalm titles', () => {
+  it.each([
+    ['Maschil', 19_032_001],
+    ['maskil', 19_032_001],
+    ['songs of ascent', 19_120_001],
+    ['when he fled from Absalom', 19_003_001],
+    ['Nathan Bathsheba', 19_051_001],
+  ])('suggests first the psalm whose title has %s', async (query, verseId) => {
+    expect((await listSuggestedIds(query))[0]).toBe(verseId);
+  });
+
+  it('shows the labelled title in place of the verse', async () => {
+    const { verses } = await searchSuggestions('when he fled from Absalom');
+
+    expect(verses[0]?.snippet.text).toBe('Title: A Psalm of David, when he fled from Absalom his son.');
+  });
+
+  it('highlights the words in the title', async () => {
+    const { verses } = await searchSuggestions('Song of Ascents');
+
+    expect(listHighlightedTexts(verses[0]!)).toEqual(['Song', 'Ascents']);
+  });
+
+  it('does not count a title as a match', async () => {
+    expect(await countMatches('Maschil')).toBe(0);
+  });
+
+  it('respects the filter', async () => {
+    expect(await listSuggestedIds('Maschil', { testament: 'NT' })).toEqual([]);
+  });
+});
+
+describe('a query that names a passage', () => {
+  it('suggests the verses of a cited chapter that have the other words', async () => {
+    expect(await listSuggestedIds('love Romans 8')).toEqual([45_008_028, 45_008_035, 45_008_037, 45_008_039]);
+  });
+
+  it('does not repeat a cited verse', async () => {
+    expect(await listSuggestedIds('For God so loved the world (John 3:16)')).toEqual([]);
+  });
+
+  it('suggests no verse outside a named passage', async () => {
+    expect(await listSuggestedIds('golden rule')).toEqual([]);
+  });
+
+  it('offers only the correction of a misspelled book name', async () => {
+    expect(await searchSuggestions('Ephesans 2:8')).toEqual({
+      verses: [],
+      correctedQuery: 'Ephesians 2:8',
+      wordAlternatives: [],
+    });
+  });
+});
+
 describe('did you mean', () => {
   it.each([
     ['Gethsemene', 'Gethsemane'],
     ['Nebucadnezar', 'Nebuchadnezzar'],
     ['filistines', 'philistines'],
     ['teh good sheperd', 'the good shepherd'],
+    ['Genisis', 'Genesis'],
+    ['beattitudes', 'beatitudes'],
     ['Jesuswept', 'Jesus wept'],
     ['"still smal voice" -wind', '"still small voice" -wind'],
   ])('corrects %s', async (query, expectedQuery) => {
@@ -93,6 +182,10 @@ describe('did you mean', () => {
 
   it('leaves an English word that no translation uses', async () => {
     expect((await searchSuggestions('a cord of three strands')).correctedQuery).toBeNull();
+  });
+
+  it('leaves the name of a theme', async () => {
+    expect((await searchSuggestions('Christmas joy')).correctedQuery).toBeNull();
   });
 
   it('leaves a half-typed word that has matches', async () => {
@@ -110,6 +203,12 @@ describe('the ASV’s words', () => {
           { word: 'Hades', query: 'Hades' },
         ],
       },
+    ]);
+  });
+
+  it('offers the intended word for a listed misspelling that has matches', async () => {
+    expect((await searchSuggestions('Issac')).wordAlternatives).toEqual([
+      { typedWord: 'issac', replacements: [{ word: 'Isaac', query: 'Isaac' }] },
     ]);
   });
 

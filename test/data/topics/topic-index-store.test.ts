@@ -51,6 +51,19 @@ describe('findTopicForQuery', () => {
     expect(await findTopicForQuery(database, query)).toMatchObject({ title: expectedTitle });
   });
 
+  it.each([
+    ['anxeity', 'Anxiety'],
+    ['forgivness', 'Forgiveness'],
+    ['verses about lonliness', 'Loneliness'],
+    ['Nebuchadnezer', 'Nebuchadnezzar'],
+  ])('resolves the misspelled "%s" to %s', async (query, expectedTitle) => {
+    expect(await findTopicForQuery(database, query)).toMatchObject({ title: expectedTitle });
+  });
+
+  it.each(['anxie', 'grade'])('does not correct "%s", which is a word or the start of one', async (query) => {
+    expect(await findTopicForQuery(database, query)).toBeNull();
+  });
+
   it.each(['', 'the', 'jesus wept', 'John 3', 'what does the bible say about xylophones', 'bible about xylophones'])(
     'finds no topic for "%s"',
     async (query) => {

@@ -15,6 +15,10 @@ it('reads the words after an unpaired quote as plain words', () => {
   expect(parseQuery('"new Jerus').map(({ kind }) => kind)).toEqual(['word', 'word']);
 });
 
+it.each(['Moses’ brother’s', "Jesus' disciples' feet"])('does not read the apostrophes of %s as quotes', (query) => {
+  expect(parseQuery(query).map(({ kind }) => kind)).not.toContain('phrase');
+});
+
 it.each([
   ['God lov', ['lov']],
   ['lov 🥰', ['lov']],

@@ -18,6 +18,10 @@ it('prefers the more frequent of two equally close words', () => {
   expect(selectCorrection('xord', false, createCandidates({ cord: 10, lord: 900 }))).toBe('lord');
 });
 
+it('prefers an omitted letter to a replaced one', () => {
+  expect(selectCorrection('lonliness', false, createCandidates({ lowliness: 10, loneliness: 0 }))).toBe('loneliness');
+});
+
 it('rejects a word that needs too many edits', () => {
   expect(selectCorrection('blorp', false, createCandidates({ blood: 900 }))).toBeNull();
 });

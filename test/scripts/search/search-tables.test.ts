@@ -34,9 +34,9 @@ it('exposes the text, the book and the testament through verses_fts', async () =
 it.each([createLemmaTerm(['love']), createLemmaTerm(['heart'])])(
   'stores FTS5’s own ranking for $expression',
   async (term) => {
-    const { rankedVerseIndexes } = getPostingList(term, await loadPostingLists(database, [term]));
+    const { ranking } = getPostingList(term, await loadPostingLists(database, [term]));
 
-    expect([...rankedVerseIndexes]).toEqual(await queryFullTextIndex(term));
+    expect([...ranking!]).toEqual(await queryFullTextIndex(term));
   },
 );
 
