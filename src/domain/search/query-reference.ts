@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit/function/once';
+import { range } from 'es-toolkit/math/range';
 import { toWords } from 'number-to-words';
 
 import { BOOKS } from '../books';
@@ -17,8 +18,8 @@ export interface Citation {
 /** Book names that are rarely meant as a word or a person, unlike "Numbers" and "John". */
 const DISTINCT_BOOK_NAME =
   'genesis|exodus|leviticus|deuteronomy|psalms|proverbs|ecclesiastes|song of (?:solomon|songs)|lamentations|romans|' +
-  'galatians|ephesians|philippians|colossians|hebrews|revelations?|corinthians|thessalonians|' +
-  '(?:[1-3](?:st|nd|rd)?|first|second|third) ?(?:samuel|kings|chronicles|corinthians|thessalonians|timothy|peter|john)';
+  'galatians|ephesians|philippians|colossians|hebrews|revelations?|corinthians|thessalonians|(?:3|3rd|third) ?john|' +
+  '(?:1|1st|first|2|2nd|second) ?(?:samuel|kings|chronicles|corinthians|thessalonians|timothy|peter|john)';
 
 const BOOK_ONLY_PATTERN = new RegExp(`^(?:${DISTINCT_BOOK_NAME})$`, 'i');
 
@@ -35,14 +36,10 @@ const BOOK_NAME_WORDS = new Set(['psalm', ...BOOKS.map(({ name }) => name.toLowe
 
 /** Maps "twenty three" to 23, with the longer names first. */
 const getNumbersByName = once(
-  () =>
-    new Map(
-      Array.from({ length: 99 }, (_item, index) => 99 - index).map((value) => [
-        toWords(value).replace('-', ' '),
-        value,
-      ]),
-    ),
+  () => new Map(range(99, 0, -1).map((value) => [toWords(value).replace('-', ' '), value])),
 );
+
+const getNumberNamePattern = once(() => new RegExp(`\\b(?:${[...getNumbersByName().keys()].join('|')})\\b`, 'g'));
 
 /** Returns the passages that a query names in any way: by reference, by name, or in a citation. */
 export function findQueryReference(query: string): ParsedReference | null {
@@ -55,6 +52,7 @@ export function findQueryReference(query: string): ParsedReference | null {
 /** Like `parseReference`, and also reads a book name alone, dictated numbers, and a mistyped or missing colon. */
 export function parseTypedReference(query: string): ParsedReference | null {
   const text = query.trim().replace(LEADING_WORDS_PATTERN, '');
+  // The verse range selects the first chapter also in a book with one chapter, where "1" alone is a verse.
   if (BOOK_ONLY_PATTERN.test(text)) return parseReference(`${text} 1:1-999`);
 
   const reference = parseReference(convertNumberWords(text));
@@ -70,8 +68,8 @@ export function findCitation(query: string): Citation | null {
   for (const referenceText of listReferenceTexts(text)) {
     const reference = CITATION_PATTERN.test(referenceText) ? parseReference(referenceText) : null;
     // Only the first range counts: the library reads the verse number in "Psalm 23:1-2 1 Jehovah is" as another.
-    const range = reference?.kind === 'passage' ? reference.ranges[0] : undefined;
-    if (range) return { range, otherText: text.replace(referenceText, ' ') };
+    const firstRange = reference?.kind === 'passage' ? reference.ranges[0] : undefined;
+    if (firstRange) return { range: firstRange, otherText: text.replace(referenceText, ' ') };
   }
   return null;
 }
@@ -83,11 +81,9 @@ function convertNumberWords(text: string): string {
     .some((token) => BOOK_NAME_WORDS.has(token));
   if (!hasBookName) return text;
 
-  const numbersByName = getNumbersByName();
-  const namePattern = new RegExp(`\\b(?:${[...numbersByName.keys()].join('|')})\\b`, 'g');
   return text
     .toLowerCase()
     .replace(/(?<=ty)-/g, ' ')
-    .replace(namePattern, (name) => `${numbersByName.get(name)}`)
+    .replace(getNumberNamePattern(), (name) => `${getNumbersByName().get(name)}`)
     .replace(/1 hundred(?:(?: and)? (\d+))?/, (_text, remainder = '0') => `${100 + Number(remainder)}`);
 }

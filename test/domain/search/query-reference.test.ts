@@ -79,6 +79,9 @@ it('finds a passage for every listed name', () => {
   expect([...PASSAGES_BY_NAME.keys()].filter((name) => formatPassages(name) === null)).toEqual([]);
 });
 
-it.each(['job', 'Numbers', 'he is 40', 'job 7 sons', 'mark the one', 'samaritan'])('finds none in "%s"', (query) => {
-  expect(findQueryReference(query)).toBeNull();
-});
+it.each(['job', 'Numbers', '3 kings', 'he is 40', 'job 7 sons', 'mark the one', 'samaritan'])(
+  'finds none in "%s"',
+  (query) => {
+    expect(findQueryReference(query)).toBeNull();
+  },
+);
