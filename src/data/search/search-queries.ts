@@ -1,5 +1,4 @@
 import {
-  skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -12,7 +11,12 @@ import { useDeferredValue } from 'react';
 import { findMatches, listMatchPage, SEARCH_PAGE_SIZE } from './match-store';
 import { findSuggestions } from './suggestion-store';
 import { getQueryStatus, NO_SEARCH_FILTER, type SearchRequest } from '../../domain/search/search-request';
-import type { SearchMatches, SearchSuggestions, VerseResult } from '../../domain/search/search-result';
+import {
+  hasFewMatches,
+  type SearchMatches,
+  type SearchSuggestions,
+  type VerseResult,
+} from '../../domain/search/search-result';
 import type { TopicSummary } from '../../domain/topics/topic';
 import type { SqlExecutor } from '../../services/database';
 import { useServices } from '../../services/services-context';
@@ -26,6 +30,8 @@ interface SearchOverview {
   reference: ReferenceResult | null;
   /** Null when the query names no topic. */
   topic: TopicSummary | null;
+  /** Null with few matches, which do not wait for the slower suggestions that follow them. */
+  leadingSuggestions: SearchSuggestions | null;
 }
 
 export interface SearchResults extends SearchOverview {
@@ -66,13 +72,14 @@ export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult
   });
 }
 
-/** The query starts in the render after `matches` arrive, so that it does not delay their first paint. */
-export function useSearchSuggestions(matches: SearchMatches | undefined): UseQueryResult<SearchSuggestions> {
+/** Loads the suggestions that follow few matches. The deferred value keeps it from delaying their first paint. */
+export function useTrailingSuggestions(matches: SearchMatches): UseQueryResult<SearchSuggestions> {
   const { database } = useServices();
-  const areMatchesRendered = useDeferredValue(matches) === matches;
+  const areMatchesRendered = useDeferredValue<SearchMatches | null>(matches, null) === matches;
   return useQuery({
-    queryKey: ['bible', 'search', 'suggestions', matches?.request],
-    queryFn: matches && areMatchesRendered ? () => findSuggestions(database, matches) : skipToken,
+    queryKey: ['bible', 'search', 'suggestions', matches.request],
+    queryFn: () => findSuggestions(database, matches),
+    enabled: areMatchesRendered,
     gcTime: SEARCH_CACHE_TIME_MS,
   });
 }
@@ -101,7 +108,8 @@ async function loadOverview(executor: SqlExecutor, request: SearchRequest): Prom
     resolveReference(executor, request.query),
     findTopicForQuery(executor, request.query),
   ]);
-  return { matches, reference, topic };
+  const leadingSuggestions = hasFewMatches(matches) ? null : await findSuggestions(executor, matches);
+  return { matches, reference, topic, leadingSuggestions };
 }
 
 async function loadPage(executor: SqlExecutor, request: SearchRequest, cursor: PageCursor | null): Promise<ResultPage> {

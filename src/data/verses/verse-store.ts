@@ -85,17 +85,6 @@ async function selectRowsInRanges<Row>(
   return rowLists;
 }
 
-/** Rejects when the chapter does not exist. */
-export async function getLastVerseNumber(executor: SqlExecutor, location: ChapterLocation): Promise<number> {
-  const { startVerseId, endVerseId } = getChapterRange(location);
-  const [row] = await executor.selectRows<{ verse: number }>(
-    'SELECT verse FROM verses WHERE id BETWEEN ? AND ? ORDER BY id DESC LIMIT 1',
-    [startVerseId, endVerseId],
-  );
-  if (!row) throw createMissingChapterError(location);
-  return row.verse;
-}
-
 async function getPsalmTitle(executor: SqlExecutor, chapter: number): Promise<string | null> {
   const [row] = await executor.selectRows<{ text: string }>('SELECT text FROM psalm_titles WHERE chapter = ?', [
     chapter,

@@ -41,3 +41,13 @@ export interface SearchSuggestions {
   correctedQuery: string | null;
   wordAlternatives: WordAlternatives[];
 }
+
+/** True when the suggestions follow a short list of matches. Otherwise they are above the list, or there is no list. */
+export function hasFewMatches({ totalCount }: SearchMatches): boolean {
+  return totalCount > 0 && totalCount < SUGGESTION_MATCH_THRESHOLD;
+}
+
+/** True when `totalCount` exceeds the number of verses that the sort order lists. */
+export function isCapped({ totalCount, verseIds }: SearchMatches): boolean {
+  return totalCount > verseIds.length;
+}

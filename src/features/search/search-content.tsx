@@ -61,9 +61,9 @@ export const SearchContent = memo(function SearchContent({
             <SearchMessage {...QUERY_LENGTH_MESSAGES[status]} />
           </ScreenScrollView>
         ))
-        .with({ status: 'valid' }, (response) => (
+        .with({ status: 'valid' }, ({ results }) => (
           <ResultList
-            response={response}
+            results={results}
             actions={actions}
             onLoadNextPage={loadNextPage}
             onOpenBookPicker={openBookPicker}

@@ -28,6 +28,22 @@ it('offers the themes when a search finds nothing at all', async () => {
   expect(screen.getByRole('heading', { name: 'Explore a theme' })).toBeOnTheScreen();
 });
 
+it('shows a well-known verse above many matches', async () => {
+  await renderApp();
+
+  await searchFor('I am who I am');
+
+  expect(listReferences()[0]).toBe('Exodus 3:14');
+});
+
+it('names the spelling as the cause when a topic is misspelled', async () => {
+  await renderApp();
+
+  await searchFor('anxeity');
+
+  expect(screen.getByText('No verse has this spelling.')).toBeOnTheScreen();
+});
+
 it('shows the matches before the suggested verses load', async () => {
   const services = await renderApp();
   delayQueries(services, 'word_count', 1_000);

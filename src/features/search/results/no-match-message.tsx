@@ -28,9 +28,10 @@ export function NoMatchMessage({ results, actions }: NoMatchMessageProps): React
   );
 }
 
-function formatExplanation({ matches, topic }: SearchResults): string {
+function formatExplanation({ matches, topic, leadingSuggestions }: SearchResults): string {
   const hiddenCount = countFilteredMatches(matches.bookCounts, NO_SEARCH_FILTER);
   if (hiddenCount > 0) return `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`;
+  if (leadingSuggestions?.correctedQuery) return 'No verse has this spelling.';
   if (topic) return 'The ASV says this in other words. The topic gathers the passages about it.';
   return 'No verse has all of these words. The ASV may word it differently.';
 }

@@ -7,16 +7,14 @@ import { Chip } from '../../../ui/chip';
 import { MIN_TOUCH_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 
-interface QuerySuggestionsProps extends Pick<SearchSuggestions, 'correctedQuery' | 'wordAlternatives'> {
+interface QuerySuggestionsProps {
+  suggestions: SearchSuggestions;
   onSearch: (query: string) => void;
 }
 
 /** Other queries to try: the corrected spelling, and the ASV's words for modern ones. */
-export function QuerySuggestions({
-  correctedQuery,
-  wordAlternatives,
-  onSearch,
-}: QuerySuggestionsProps): ReactElement | null {
+export function QuerySuggestions({ suggestions, onSearch }: QuerySuggestionsProps): ReactElement | null {
+  const { correctedQuery, wordAlternatives } = suggestions;
   if (correctedQuery === null && wordAlternatives.length === 0) return null;
   return (
     <View>

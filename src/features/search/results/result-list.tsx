@@ -6,14 +6,14 @@ import { ResultFooter } from './result-footer';
 import { ResultHeader } from './result-header';
 import { ResultRow } from './result-row';
 import { useScrollReset } from './use-scroll-reset';
+import type { SearchResults } from '../../../data/search/search-queries';
 import type { VerseResult } from '../../../domain/search/search-result';
 import { SINGLE_BATCH_LAYOUT } from '../../../ui/list-layout';
 import { useContentPadding } from '../../../ui/screen-scroll-view';
 import type { SearchActions } from '../use-search-form';
-import type { SearchResponse } from '../use-search-state';
 
 interface ResultListProps {
-  response: SearchResponse;
+  results: SearchResults;
   actions: SearchActions;
   onLoadNextPage: () => void;
   onOpenBookPicker: () => void;
@@ -24,13 +24,13 @@ const INITIAL_DRAW_DISTANCE = 0;
 const SCROLLING_DRAW_DISTANCE = 400;
 
 export const ResultList = memo(function ResultList({
-  response,
+  results,
   actions,
   onLoadNextPage,
   onOpenBookPicker,
 }: ResultListProps): ReactElement {
   const contentPadding = useContentPadding();
-  const { matches, verses } = response.results;
+  const { matches, verses } = results;
   const hasNextPage = verses.length < matches.verseIds.length;
   const { listKey, hasScrolled, handleScroll } = useScrollReset(matches.request);
   // There is no keyExtractor: rows are keyed by index, so the next search updates them in place.
@@ -41,8 +41,8 @@ export const ResultList = memo(function ResultList({
       data={verses}
       renderItem={renderResult}
       overrideProps={SINGLE_BATCH_LAYOUT}
-      ListHeaderComponent={<ResultHeader response={response} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
-      ListFooterComponent={hasNextPage ? null : <ResultFooter response={response} actions={actions} />}
+      ListHeaderComponent={<ResultHeader results={results} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
+      ListFooterComponent={hasNextPage ? null : <ResultFooter results={results} actions={actions} />}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={handleScroll}
       onEndReached={hasNextPage ? onLoadNextPage : undefined}
