@@ -24,9 +24,7 @@
       /* A phone keeps the layout of a covered screen. With display: none, its lists would lose their position. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        content-visibility: hidden;
-        opacity: 0;
-        pointer-events: none;
+        visibility: hidden;
       }
       /* Unlike a phone, a browser scrolls an overflow: hidden container to reveal a control, which moves the sheet. */
       [role='dialog'],

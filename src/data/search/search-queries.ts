@@ -3,6 +3,8 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -10,7 +12,7 @@ import { useDeferredValue } from 'react';
 
 import { findMatches, listMatchPage, SEARCH_PAGE_SIZE } from './match-store';
 import { findSuggestions } from './suggestion-store';
-import { getQueryStatus, NO_SEARCH_FILTER, type SearchRequest } from '../../domain/search/search-request';
+import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
 import {
   hasFewMatches,
   type SearchMatches,
@@ -51,17 +53,13 @@ interface ResultPage extends PageCursor {
 /** Typing leaves one cache entry for each pause, so unused entries are dropped early. */
 const SEARCH_CACHE_TIME_MS = 30_000;
 
-const WARM_UP_REQUEST: SearchRequest = { ...NO_SEARCH_FILTER, query: 'thy word', sortOrder: 'bestMatch' };
+type SearchQueryOptions = UseInfiniteQueryOptions<ResultPage, Error, SearchResults, QueryKey, PageCursor | null>;
 
-/**
- * Runs `request`, and pages through its matches with `fetchNextPage`. `data` is undefined while the query is not
- * `valid`. Each request has its own cache entry, so a slow earlier search cannot replace a later one.
- */
-export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult<SearchResults> {
-  const { database } = useServices();
-  return useInfiniteQuery({
+/** Each request has its own cache entry, so a slow earlier search cannot replace a later one. */
+function buildSearchQuery(executor: SqlExecutor, request: SearchRequest): SearchQueryOptions {
+  return {
     queryKey: ['bible', 'search', 'matches', request],
-    queryFn: ({ pageParam }: { pageParam: PageCursor | null }) => loadPage(database, request, pageParam),
+    queryFn: ({ pageParam }) => loadPage(executor, request, pageParam),
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     select: mergePages,
@@ -69,7 +67,24 @@ export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult
     structuralSharing: false,
     enabled: getQueryStatus(request.query) === 'valid',
     gcTime: SEARCH_CACHE_TIME_MS,
-  });
+  };
+}
+
+/** Runs `request`, and pages through its matches. `data` is undefined while the query is not `valid`. */
+export function useSearchResults(request: SearchRequest): UseInfiniteQueryResult<SearchResults> {
+  const { database } = useServices();
+  return useInfiniteQuery(buildSearchQuery(database, request));
+}
+
+/** Returns a function that starts a search without waiting for a render, and caches it for `useSearchResults`. */
+export function usePrefetchSearch(): (request: SearchRequest) => void {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return function prefetchSearch(request) {
+    if (getQueryStatus(request.query) !== 'valid') return;
+    // useSearchResults reports a failed query.
+    void Promise.allSettled([queryClient.infiniteQuery(buildSearchQuery(database, request))]);
+  };
 }
 
 /** Loads the suggestions that follow few matches. The deferred value keeps it from delaying their first paint. */
@@ -82,24 +97,6 @@ export function useTrailingSuggestions(matches: SearchMatches): UseQueryResult<S
     enabled: areMatchesRendered,
     gcTime: SEARCH_CACHE_TIME_MS,
   });
-}
-
-/**
- * Returns a function that runs one search after launch and discards it. The user's first search then finds the verse
- * table in memory and the index's upper pages in SQLite's cache.
- */
-export function useSearchWarmUp(): () => void {
-  const { database } = useServices();
-  const queryClient = useQueryClient();
-  return function warmUpSearch() {
-    const query = queryClient.query({
-      queryKey: ['bible', 'search', 'warm-up'],
-      queryFn: () => loadPage(database, WARM_UP_REQUEST, null).then(() => null),
-      gcTime: Infinity,
-    });
-    // The user's search reports a failed statement.
-    void Promise.allSettled([query]);
-  };
 }
 
 async function loadOverview(executor: SqlExecutor, request: SearchRequest): Promise<SearchOverview> {

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import type { RecentSearchRecorder } from '../../data/recent-searches/recent-search-recorder';
+import { usePrefetchSearch } from '../../data/search/search-queries';
 import {
   NO_SEARCH_FILTER,
   type SearchFilter,
@@ -32,10 +33,11 @@ const INITIAL_REQUEST: SearchRequest = { ...NO_SEARCH_FILTER, query: '', sortOrd
 export function useSearchForm(recorder: RecentSearchRecorder): SearchForm {
   const [text, setText] = useState('');
   const [request, setRequest] = useState(INITIAL_REQUEST);
-  const scheduleQuery = useDebouncedCallback(
-    (query: string) => setRequest((current) => ({ ...current, query })),
-    SEARCH_DEBOUNCE_MS,
-  );
+  const prefetchSearch = usePrefetchSearch();
+  const scheduleQuery = useDebouncedCallback((query: string) => {
+    prefetchSearch({ ...request, query });
+    setRequest((current) => ({ ...current, query }));
+  }, SEARCH_DEBOUNCE_MS);
 
   const actions = useMemo<SearchActions>(
     () => ({
@@ -51,8 +53,8 @@ export function useSearchForm(recorder: RecentSearchRecorder): SearchForm {
       submitText(nextText) {
         const query = collapseWhitespace(nextText);
         setText(nextText);
-        scheduleQuery(query);
-        scheduleQuery.flush();
+        scheduleQuery.cancel();
+        setRequest((current) => ({ ...current, query }));
         recorder.markQuerySubmitted(query);
         Keyboard.dismiss();
       },
