@@ -98,23 +98,34 @@ test('opens at the verse that follows the longest verse', async ({ page }) => {
   await expectAtTopOfList(page, 10);
 });
 
-test('paints the target verse at one position from its first visible frame', async ({ page }) => {
-  // A null offset is a frame that shows the list without the verse.
-  const paintedOffsets = new Set<number | null>();
-  await page.exposeFunction('recordOffset', (offset: number | null) => void paintedOffsets.add(offset));
-  await page.addInitScript(`requestAnimationFrame(function recordFrame() {
-    const verse = document.querySelector('[data-testid=verse-100]');
-    const isListVisible = document.querySelector('[data-testid=verse-102]')?.checkVisibility({ opacityProperty: true });
-    if (isListVisible) recordOffset(verse && Math.round(verse.getBoundingClientRect().top));
-    requestAnimationFrame(recordFrame);
-  })`);
+for (const { reference, path, verseNumber } of [
+  { reference: 'Psalm 119:100', path: '/read/19/119', verseNumber: 100 },
+  { reference: 'Psalm 119:174, near the end,', path: '/read/19/119', verseNumber: 174 },
+  { reference: 'Psalm 117:2, in a chapter shorter than the screen,', path: '/read/19/117', verseNumber: 2 },
+  { reference: 'Psalm 23:2, in a chapter of about one screen,', path: '/read/19/23', verseNumber: 2 },
+]) {
+  test(`paints ${reference} and its neighbors at one position from the first visible frame`, async ({ page }) => {
+    const paintedFrames = new Set<string>();
+    await page.exposeFunction('recordFrame', (frame: string) => void paintedFrames.add(frame));
+    await page.addInitScript(`requestAnimationFrame(function inspectFrame() {
+      const list = document.querySelector('[data-testid=verse-list]');
+      const visibleVerses = [...document.querySelectorAll('[aria-label^="Verse "]')].filter((verse) => {
+        const { top, bottom } = verse.getBoundingClientRect();
+        const isInViewport = bottom > list.getBoundingClientRect().top + 2 && top < innerHeight;
+        return isInViewport && verse.checkVisibility({ opacityProperty: true });
+      });
+      const offsets = visibleVerses.map((verse) => Math.round(verse.getBoundingClientRect().top));
+      if (offsets.length > 0) recordFrame(offsets.sort((left, right) => left - right).join());
+      requestAnimationFrame(inspectFrame);
+    })`);
 
-  await page.goto('/read/19/119?verse=100');
-  await expect.poll(() => paintedOffsets.size).toBeGreaterThan(0);
-  await expect(page.getByTestId('verse-flash')).toHaveCount(0);
+    await page.goto(`${path}?verse=${verseNumber}`);
+    await expect.poll(() => paintedFrames.size).toBeGreaterThan(0);
+    await expect(page.getByTestId('verse-flash')).toHaveCount(0);
 
-  expect([...paintedOffsets]).toHaveLength(1);
-});
+    expect([...paintedFrames]).toHaveLength(1);
+  });
+}
 
 test('keeps the top verse when the text size changes', async ({ page }) => {
   await page.goto('/read/19/119?verse=100');

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useToolbarHeight } from './floating-toolbar';
 import { ReaderHeader } from './reader-header';
@@ -50,6 +50,8 @@ export function ChapterReader({ initialRoute, isToolbarVisible }: ChapterReaderP
   const replaceChapter = useReplaceChapter();
   useHistoryRecording(location, isTextVisible ? chapter.translationId : undefined);
 
+  // A change of either value resizes every row, so the list remounts and opens at the same top verse.
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const toolbarHeight = useToolbarHeight();
   // The height is kept after the sheet closes: removing the padding would move the text at the end of a chapter.
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -86,7 +88,7 @@ export function ChapterReader({ initialRoute, isToolbarVisible }: ChapterReaderP
       {isTextVisible && (
         <>
           <VerseList
-            key={chapter.translationId}
+            key={[chapter.translationId, windowWidth, fontScale].join()}
             route={route}
             chapter={chapter}
             annotations={annotations}

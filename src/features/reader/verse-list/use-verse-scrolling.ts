@@ -1,5 +1,5 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getTopRowIndex, isScrolledToEnd, revealRow, scrollRowToTop, type VerseListHandle } from './list-scrolling';
@@ -54,17 +54,14 @@ export function useVerseScrolling({
     if (topVerse) position.setTopVerseId(topVerse.id);
   }
 
-  // Each of these values changes the height of every row.
-  const { width, fontScale } = useWindowDimensions();
-  const layoutKey = [typography.fontSize, typography.lineHeight, width, fontScale].join();
-  const previousLayoutKeyRef = useRef(layoutKey);
+  const previousTypographyRef = useRef(typography);
   useEffect(() => {
-    if (previousLayoutKeyRef.current === layoutKey) return;
-    previousLayoutKeyRef.current = layoutKey;
+    if (previousTypographyRef.current === typography) return;
+    previousTypographyRef.current = typography;
     const list = listRef.current;
     const topIndex = getVerseIndex(verses, position.getTopVerseId());
     if (list && topIndex > 0) return runOnNextFrame(() => scrollRowToTop(list, topIndex));
-  }, [layoutKey, verses, position]);
+  }, [typography, verses, position]);
 
   // Only verse 1 does not open at the top: it follows the heading, where a long Psalm title can push it out of view.
   const flashedFirstVerseId = flashedVerseId === verses[0]?.id ? flashedVerseId : null;

@@ -60,7 +60,9 @@ export const VerseList = memo(function VerseList({
     flashedVerseId,
     obscuredHeight,
   });
-  const initialScrollProps = useInitialScroll(() => getVerseIndex(verses, position.getTopVerseId()));
+  const initialScrollProps = useInitialScroll(scrollingProps.ref, () =>
+    getVerseIndex(verses, position.getTopVerseId()),
+  );
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
   const lastPlanVerse = planPassage && verses.findLast(({ id }) => containsVerse(planPassage.range, id));
 
