@@ -90,6 +90,24 @@ for (const { reference, path, verseNumber } of [
   });
 }
 
+for (const { reference, path, verseNumber } of [
+  { reference: 'Esther 8:9', path: '/read/17/8', verseNumber: 9 },
+  { reference: 'John 3:16', path: '/read/43/3', verseNumber: 16 },
+  { reference: 'Psalm 119:100', path: '/read/19/119', verseNumber: 100 },
+]) {
+  test(`opens ${reference} at the top at size 28 and spacing 2.0`, async ({ page }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await page.goto('/read/43/1');
+    await chooseLargestText(page);
+
+    await page.goto(`${path}?verse=${verseNumber}`);
+
+    await expect(getVerse(page, verseNumber)).toBeVisible();
+    await expect(page.getByTestId('verse-flash')).toHaveCount(0);
+    await expectAtTopOfList(page, verseNumber);
+  });
+}
+
 test('opens at the verse that follows the longest verse', async ({ page }) => {
   await page.goto('/read/17/8?verse=10');
   await expect(getVerse(page, 10)).toBeVisible();

@@ -30,6 +30,7 @@ interface ChapterReaderProps {
 }
 
 export function ChapterReader({ initialRoute, isToolbarVisible }: ChapterReaderProps): ReactElement {
+  // The parent parses a new object on each render, which would re-render the memoized list.
   const [route] = useState(initialRoute);
   // The route uses the bundled numbering. A translation can reorder its verses or print them in another chapter.
   const { targetRange } = route;

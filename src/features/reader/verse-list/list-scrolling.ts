@@ -27,12 +27,6 @@ export function getTopRowIndex(list: VerseListHandle): number {
   return visibleHeight < MIN_VISIBLE_HEIGHT ? index + 1 : index;
 }
 
-/** True when the rows from `index` to the last are shorter than the viewport. */
-export function isNearEnd(list: VerseListHandle, index: number): boolean {
-  const remainingHeight = list.getChildContainerDimensions().height - (list.getLayout(index)?.y ?? 0);
-  return remainingHeight <= list.getWindowSize().height + ROUNDING_TOLERANCE;
-}
-
 export function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentOffset.y + layoutMeasurement.height >= contentSize.height - ROUNDING_TOLERANCE;
 }

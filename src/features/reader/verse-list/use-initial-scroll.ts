@@ -1,56 +1,58 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { useState, type RefObject } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
+import { useEffect, useState, type RefObject } from 'react';
 
-import { isNearEnd, ROUNDING_TOLERANCE, type VerseListHandle } from './list-scrolling';
+import { ROUNDING_TOLERANCE, scrollRowToTop, type VerseListHandle } from './list-scrolling';
 import type { ChapterVerse } from '../../../domain/verse';
 
 type InitialScrollProps = Pick<
   FlashListProps<ChapterVerse>,
-  | 'initialScrollIndex'
-  | 'initialScrollIndexParams'
-  | 'getItemType'
-  | 'drawDistance'
-  | 'onLoad'
-  | 'onCommitLayoutEffect'
-  | 'style'
+  'initialScrollIndex' | 'initialScrollIndexParams' | 'getItemType' | 'onLoad' | 'style'
 >;
-
-/** The time for which FlashList pauses its offset correction after it applies `initialScrollIndex`. */
-const OFFSET_CORRECTION_PAUSE_MS = 100;
-/** FlashList's default on a phone. It must be explicit, because an undefined `drawDistance` keeps the previous one. */
-const DRAW_DISTANCE = 250;
 
 /**
  * Returns the FlashList props that open the list at a row. `getInitialIndex` is called once, on mount.
  *
- * Measuring a row above the initial one moves the text until FlashList resumes its offset correction. Until then, no
- * row outside the viewport renders. Near the end of a chapter the viewport needs such rows, so the list stays hidden.
+ * FlashList measures the rows above that row after its first paint. They move it, and tall ones move it too far for
+ * FlashList's offset correction. The list is therefore transparent until the row has stayed at the top for a frame.
  */
 export function useInitialScroll(
   listRef: RefObject<VerseListHandle | null>,
   getInitialIndex: () => number,
 ): InitialScrollProps {
   const [initialIndex] = useState(getInitialIndex);
-  const [isCorrectionPaused, setIsCorrectionPaused] = useState(true);
-  const [showsPrecedingRows, setShowsPrecedingRows] = useState(false);
-  const handleLoad = useDebouncedCallback(() => setIsCorrectionPaused(false), OFFSET_CORRECTION_PAUSE_MS);
+  const [phase, setPhase] = useState<'loading' | 'settling' | 'visible'>('loading');
 
-  function handleLayoutCommit(): void {
-    if (isCorrectionPaused && listRef.current && isNearEnd(listRef.current, initialIndex)) setShowsPrecedingRows(true);
-  }
+  useEffect(() => {
+    const list = listRef.current;
+    if (phase === 'settling' && list) return holdRowAtTop(list, initialIndex, () => setPhase('visible'));
+  }, [phase, listRef, initialIndex]);
 
   // An initialScrollIndex of 0 would scroll the chapter heading out of view.
-  if (initialIndex === 0) return { drawDistance: DRAW_DISTANCE };
+  if (initialIndex === 0) return {};
   return {
     initialScrollIndex: initialIndex,
     initialScrollIndexParams: { viewOffset: ROUNDING_TOLERANCE },
     // FlashList estimates a row's height from the measured rows of its type, and misplaces initialScrollIndex when
     // the estimates above that row change during the first layout. A separate type keeps them constant.
     getItemType: (_verse, index) => (index < initialIndex ? 'preceding-verse' : 'verse'),
-    drawDistance: isCorrectionPaused ? 0 : DRAW_DISTANCE,
-    onLoad: handleLoad,
-    onCommitLayoutEffect: handleLayoutCommit,
-    style: { opacity: isCorrectionPaused && showsPrecedingRows ? 0 : 1 },
+    onLoad: () => setPhase('settling'),
+    style: { opacity: phase === 'visible' ? 1 : 0 },
   };
+}
+
+/** Scrolls to the row in each frame until neither it nor the list has moved since the last. Returns an effect cleanup. */
+function holdRowAtTop(list: VerseListHandle, index: number, onSettled: () => void): () => void {
+  let previousOffsets = '';
+  let frameId = 0;
+
+  function checkFrame(): void {
+    const offsets = [list.getLayout(index)?.y, list.getAbsoluteLastScrollOffset()].join();
+    if (offsets === previousOffsets) return onSettled();
+    previousOffsets = offsets;
+    scrollRowToTop(list, index);
+    frameId = requestAnimationFrame(checkFrame);
+  }
+
+  checkFrame();
+  return () => cancelAnimationFrame(frameId);
 }
