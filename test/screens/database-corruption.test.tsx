@@ -79,6 +79,37 @@ it.each([[['Open anyway']], [['Start over', 'Cancel']]])('leaves the file unchan
   expect(readFileSync(databasePath).equals(expectedBytes)).toBe(true);
 });
 
+describe('after an integrity check that passes', () => {
+  /** Fails one statement as a damaged Bible file would. */
+  async function failStatement({ database, driver }: ReturnType<typeof openInstrumentedDatabase>) {
+    jest.spyOn(driver, 'selectRows').mockRejectedValueOnce(new Error('database disk image is malformed'));
+    await runAction(() => Promise.allSettled([database.selectRows('SELECT 1')]));
+  }
+
+  async function restartWithIntactDatabase() {
+    const databasePath = copyVersion1Database();
+    const services = await createTestServices();
+    const createServices = jest.fn(async () => ({ ...services, ...openInstrumentedDatabase(databasePath) }));
+    await renderStartup({ createServices });
+    await failStatement(await createServices.mock.results[0].value);
+    return createServices.mock.results[1].value;
+  }
+
+  it('explains the restart', async () => {
+    await restartWithIntactDatabase();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The app restarted to check its data/);
+  });
+
+  it('offers the options in Settings after another corruption error', async () => {
+    await failStatement(await restartWithIntactDatabase());
+
+    await pressTab('Settings');
+
+    expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+  });
+});
+
 describe('after "Start with empty data"', () => {
   async function archiveCorruptDatabase() {
     await openPath('/saved');

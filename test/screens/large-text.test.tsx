@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconBadge } from '../../src/ui/icon-badge';
 import { enterText, reportLayout } from '../support/interactions';
@@ -36,11 +37,13 @@ it.each([
 });
 
 it.each([
-  [1, 165, true],
-  [2, 165, false],
-  [2, 418, true],
-])('at font scale %d, an editor of height %i pt shows its banner: %s', async (fontScale, height, isBannerExpected) => {
+  { fontScale: 1, height: 165, isKeyboardVisible: true, isBannerExpected: true },
+  { fontScale: 2, height: 165, isKeyboardVisible: true, isBannerExpected: false },
+  { fontScale: 2, height: 165, isKeyboardVisible: false, isBannerExpected: true },
+  { fontScale: 2, height: 418, isKeyboardVisible: true, isBannerExpected: true },
+])('shows the banner of an editor for %j', async ({ fontScale, height, isKeyboardVisible, isBannerExpected }) => {
   setWindow(320, fontScale);
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector({ isVisible: isKeyboardVisible }));
   await renderApp({ initialUrl: '/note/43003016' });
   await enterText('Your note', 'a'.repeat(5_001));
 

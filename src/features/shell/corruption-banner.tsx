@@ -7,8 +7,8 @@ import { Banner } from '../../ui/banner';
 
 /** Leads back to "Start over" when the damage fails only writes, which no error boundary catches. */
 export function CorruptionBanner(): ReactElement | null {
-  const { isCorruptionIgnored, checkDatabase } = useDatabaseRecovery();
-  if (!isCorruptionIgnored) return null;
+  const { isCorrupt, checkDatabase } = useDatabaseRecovery();
+  if (!isCorrupt) return null;
   return (
     <Banner
       isError

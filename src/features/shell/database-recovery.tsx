@@ -3,10 +3,12 @@ import { createContext, useContext, useEffect, useState, type PropsWithChildren,
 
 import type { StartupMode } from './startup';
 import type { Database } from '../../services/database';
+import { useShowToast } from '../../ui/toast';
 
 interface DatabaseRecovery {
-  /** True after the user chose to keep using a damaged database. */
-  isCorruptionIgnored: boolean;
+  mode: StartupMode;
+  /** True when the app is running on a database that is known to be damaged. */
+  isCorrupt: boolean;
   /** Restarts the app, which replaces a damaged Bible file or offers to archive a damaged user database. */
   checkDatabase: () => void;
 }
@@ -28,13 +30,14 @@ export function DatabaseRecoveryProvider({
 }: DatabaseRecoveryProviderProps): ReactElement {
   // Several queued statements can fail before the next render, and each restart would open a connection.
   const [checkDatabase] = useState(() => once(onCheck));
+  const [isCorrupt, setIsCorrupt] = useState(mode === 'ignoreCorruption');
   useEffect(() => {
     // In the other modes the check has already run, and repeating it on each error would be a restart loop.
-    if (mode === 'normal') return database.addCorruptionListener(checkDatabase);
+    return database.addCorruptionListener(mode === 'normal' ? checkDatabase : () => setIsCorrupt(true));
   }, [checkDatabase, database, mode]);
 
   return (
-    <DatabaseRecoveryContext.Provider value={{ isCorruptionIgnored: mode === 'ignoreCorruption', checkDatabase }}>
+    <DatabaseRecoveryContext.Provider value={{ mode, isCorrupt, checkDatabase }}>
       {children}
     </DatabaseRecoveryContext.Provider>
   );
@@ -44,4 +47,13 @@ export function useDatabaseRecovery(): DatabaseRecovery {
   const recovery = useContext(DatabaseRecoveryContext);
   if (!recovery) throw new Error('useDatabaseRecovery must be called inside DatabaseRecoveryProvider');
   return recovery;
+}
+
+/** Explains a restart that ended without the failure screen. On a phone, it also returns to the launch screen. */
+export function useRestartNotice(): void {
+  const { mode } = useDatabaseRecovery();
+  const showToast = useShowToast();
+  useEffect(() => {
+    if (mode === 'checkIntegrity') showToast({ message: 'The app restarted to check its data. Your notes are fine.' });
+  }, [mode, showToast]);
 }

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useRestartNotice } from './database-recovery';
 import { RecoveryBoundary } from './recovery-boundary';
 import { useReaderPreload } from './use-reader-preload';
 import { OverlayHost } from '../../ui/overlay-host';
@@ -23,6 +24,7 @@ function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
 function DeviceSync(): null {
   useReminderSync();
   useWidgetSync();
+  useRestartNotice();
   return null;
 }
 

@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EditorBanner } from './editor-banner';
 import { LeaveGuard } from './leave-guard';
@@ -43,8 +44,9 @@ export function EditorLayout({
   children,
 }: EditorLayoutProps): ReactElement {
   const { itemName, savedText, draft, lengthStatus, hasUnsavedText, isClosing } = editor;
-  // True when the keyboard is open on a small screen with large text.
   const [isBodyShort, setIsBodyShort] = useState(false);
+  // The banner reports a failed save, which closes the keyboard, so it must show then at any height.
+  const isBannerHidden = useKeyboardState((state) => state.isVisible) && isBodyShort;
 
   function handleBodyLayout({ nativeEvent }: LayoutChangeEvent): void {
     const fontScale = Math.min(PixelRatio.getFontScale(), MAX_BODY_FONT_SCALE);
@@ -79,7 +81,7 @@ export function EditorLayout({
               </AppText>
             )}
           </Card>
-          {!isBodyShort && <EditorBanner editor={editor} isAutosaved={isAutosaved} />}
+          {!isBannerHidden && <EditorBanner editor={editor} isAutosaved={isAutosaved} />}
         </View>
         <BottomBar>{children}</BottomBar>
       </KeyboardSafeView>
