@@ -8,7 +8,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Overlay, type Backdrop } from './overlay';
 import { createStylesHook } from './theme';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from './tokens';
+import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from './tokens';
 import { Touchable } from './touchable';
 
 interface SheetProps extends PropsWithChildren {
@@ -78,7 +78,7 @@ export function Sheet({
               <AppText
                 role="heading"
                 variant="heading"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 numberOfLines={2}
                 style={styles.title}
               >

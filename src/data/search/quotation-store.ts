@@ -16,7 +16,8 @@ export async function listQuotedVerseIds(
   filter: SearchFilter,
 ): Promise<number[]> {
   const lemmas = listIncludedEntries(query).map(({ lemma }) => lemma);
-  if (lemmas.length < MIN_QUOTED_WORD_COUNT || query.terms.some(({ operator }) => operator !== 'and')) return [];
+  const hasOnlyPlainWords = query.terms.every(({ kind, operator }) => kind === 'word' && operator === 'and');
+  if (lemmas.length < MIN_QUOTED_WORD_COUNT || !hasOnlyPlainWords) return [];
 
   const rows = await executor.selectRows<{ verseId: number }>(
     `SELECT verse_id AS verseId FROM lemmas_fts(?) CROSS JOIN search_verses ON verse_index = lemmas_fts.rowid

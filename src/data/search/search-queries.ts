@@ -14,7 +14,7 @@ import { findMatches, listMatchPage, SEARCH_PAGE_SIZE } from './match-store';
 import { findSuggestions } from './suggestion-store';
 import { getQueryStatus, type SearchRequest } from '../../domain/search/search-request';
 import {
-  hasFewMatches,
+  hasTrailingSuggestions,
   type SearchMatches,
   type SearchSuggestions,
   type VerseResult,
@@ -105,7 +105,7 @@ async function loadOverview(executor: SqlExecutor, request: SearchRequest): Prom
     resolveReference(executor, request.query),
     findTopicForQuery(executor, request.query),
   ]);
-  const leadingSuggestions = hasFewMatches(matches) ? null : await findSuggestions(executor, matches);
+  const leadingSuggestions = hasTrailingSuggestions(matches) ? null : await findSuggestions(executor, matches);
   return { matches, reference, topic, leadingSuggestions };
 }
 

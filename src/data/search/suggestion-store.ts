@@ -12,7 +12,7 @@ import { createHighlightTargets } from '../../domain/search/highlights';
 import { findNamedPassage } from '../../domain/search/passage-names';
 import { findCitation, parseTypedReference, type Citation } from '../../domain/search/query-reference';
 import { listWordAlternatives, replaceWords } from '../../domain/search/query-rewriting';
-import { getQueryStatus, NO_SEARCH_FILTER } from '../../domain/search/search-request';
+import { getQueryStatus, type SearchFilter } from '../../domain/search/search-request';
 import {
   MAX_RANKED_MATCH_COUNT,
   MAX_SUGGESTION_COUNT,
@@ -36,16 +36,20 @@ export async function findSuggestions(executor: SqlExecutor, matches: SearchMatc
   if (getQueryStatus(query) !== 'valid' || parseTypedReference(query)) return NO_SUGGESTIONS;
 
   const citation = findCitation(query);
-  if (citation) return { ...NO_SUGGESTIONS, verses: await listCitedResults(executor, citation) };
+  if (citation) return { ...NO_SUGGESTIONS, verses: await listCitedResults(executor, citation, matches.request) };
   return matches.totalCount < SUGGESTION_MATCH_THRESHOLD
     ? suggestBesideFewMatches(executor, matches)
     : suggestBesideManyMatches(executor, matches);
 }
 
 /** Returns the verses of the cited passage that match the other words. A single verse is already on its card. */
-async function listCitedResults(executor: SqlExecutor, { range, otherText }: Citation): Promise<VerseResult[]> {
+async function listCitedResults(
+  executor: SqlExecutor,
+  { range, otherText }: Citation,
+  filter: SearchFilter,
+): Promise<VerseResult[]> {
   if (range.startVerseId === range.endVerseId) return [];
-  const matches = await findMatches(executor, { ...NO_SEARCH_FILTER, query: otherText, sortOrder: 'bibleOrder' });
+  const matches = await findMatches(executor, { ...filter, query: otherText, sortOrder: 'bibleOrder' });
   const verseIds = matches.verseIds.filter((verseId) => containsVerse(range, verseId));
   return listVerseResults(executor, verseIds.slice(0, MAX_SUGGESTION_COUNT), matches.highlightTargets);
 }

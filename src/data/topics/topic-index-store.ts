@@ -13,6 +13,9 @@ type TopicSummaryRow = Omit<TopicSummary, 'isTheme'> & { isTheme: 0 | 1 };
 
 const SUMMARY_COLUMNS = 'slug, NULL AS subtopicId, title, is_theme AS isTheme, passage_count AS passageCount';
 
+/** A shorter Nave's heading is close to too many unrelated words: "Elohim" would resolve to Elim. */
+const MIN_CORRECTED_TITLE_LENGTH = 8;
+
 /** Returns the topic or subtopic that the whole of `query` names, as typed or with its spelling corrected, or null. */
 export async function findTopicForQuery(executor: SqlExecutor, query: string): Promise<TopicSummary | null> {
   const { topic, hasMisspelledWord } = await lookUpTopic(executor, query);
@@ -20,7 +23,9 @@ export async function findTopicForQuery(executor: SqlExecutor, query: string): P
 
   const { corrections } = await checkSpelling(executor, await analyzeQuery(executor, query));
   if (corrections.size === 0) return null;
-  return (await lookUpTopic(executor, replaceWords(query, corrections))).topic;
+  const { topic: correctedTopic } = await lookUpTopic(executor, replaceWords(query, corrections));
+  if (!correctedTopic) return null;
+  return correctedTopic.isTheme || correctedTopic.title.length >= MIN_CORRECTED_TITLE_LENGTH ? correctedTopic : null;
 }
 
 /** One statement answers both questions, because most queries name no topic and need no correction. */

@@ -43,7 +43,7 @@ export interface SearchSuggestions {
 }
 
 /** True when the suggestions follow a short list of matches. Otherwise they are above the list, or there is no list. */
-export function hasFewMatches({ totalCount }: SearchMatches): boolean {
+export function hasTrailingSuggestions({ totalCount }: SearchMatches): boolean {
   return totalCount > 0 && totalCount < SUGGESTION_MATCH_THRESHOLD;
 }
 

@@ -1,6 +1,7 @@
 import { TypedFastBitSet } from 'typedfastbitset';
 
 // A verse set holds verse indexes. Hermes has no JIT compiler, so the loops here avoid a method call for each verse.
+// JavaScript takes a shift count modulo 32, so `1 << verseIndex` is that verse's bit within its word.
 
 const BITS_PER_WORD = 32;
 

@@ -102,6 +102,10 @@ describe('well-known verses beside many matches', () => {
     expect(await listSuggestedIds('I am who I am', { testament: 'NT' })).toEqual([]);
   });
 
+  it('suggests no other wording for an exact phrase', async () => {
+    expect(await listSuggestedIds('"come unto me"')).toEqual([]);
+  });
+
   it('runs no statement for a query of two words', async () => {
     const matches = await searchMatches('God love');
     const initialCount = driver.statements.length;
@@ -147,6 +151,10 @@ describe('psalm titles', () => {
 describe('a query that names a passage', () => {
   it('suggests the verses of a cited chapter that have the other words', async () => {
     expect(await listSuggestedIds('love Romans 8')).toEqual([45_008_028, 45_008_035, 45_008_037, 45_008_039]);
+  });
+
+  it('applies the filter to a cited passage', async () => {
+    expect(await listSuggestedIds('love Romans 8', { testament: 'OT' })).toEqual([]);
   });
 
   it('does not repeat a cited verse', async () => {

@@ -60,6 +60,10 @@ describe('findTopicForQuery', () => {
     expect(await findTopicForQuery(database, query)).toMatchObject({ title: expectedTitle });
   });
 
+  it.each(['Elohim', 'Allah', 'Iran', 'Hindu'])('does not correct "%s" to a short heading', async (query) => {
+    expect(await findTopicForQuery(database, query)).toBeNull();
+  });
+
   it.each(['anxie', 'grade'])('does not correct "%s", which is a word or the start of one', async (query) => {
     expect(await findTopicForQuery(database, query)).toBeNull();
   });

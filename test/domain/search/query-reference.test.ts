@@ -12,6 +12,9 @@ it.each([
   ['John 3;16', 'John 3:16'],
   ['Rom 8,28', 'Romans 8:28'],
   ['john316', 'John 3:16'],
+  ['John 146', 'John 1:46; John 14:6'],
+  ['Isaiah 401', 'Isaiah 40:1'],
+  ['Psalm 119105', 'Psalm 119:105'],
 ])('restores the colon of %s', (query, expectedText) => {
   expect(formatPassages(query)).toBe(expectedText);
 });
@@ -32,6 +35,9 @@ it.each([
   ['Romans eight twenty-eight', 'Romans 8:28'],
   ['First Corinthians chapter thirteen', '1 Corinthians 13'],
   ['Psalm one hundred and nineteen', 'Psalm 119'],
+  ['Psalm one nineteen', 'Psalm 119'],
+  ['Psalm one oh three', 'Psalm 103'],
+  ['Psalm one three', 'Psalm 1:3'],
 ])('reads the dictated numbers of %s', (query, expectedText) => {
   expect(formatPassages(query)).toBe(expectedText);
 });
@@ -70,6 +76,7 @@ it.each([
 it.each([
   ['the Lord’s Prayer', 'Matthew 6:9–13'],
   ['10 commandments', 'Exodus 20:1–17'],
+  ['Revelation 7 churches', 'Revelation 2–3'],
   ['Parable of the Good Samaritan', 'Luke 10:25–37'],
 ])('finds the passage named %s', (query, expectedText) => {
   expect(formatPassages(query)).toBe(expectedText);
@@ -79,9 +86,16 @@ it('finds a passage for every listed name', () => {
   expect([...PASSAGES_BY_NAME.keys()].filter((name) => formatPassages(name) === null)).toEqual([]);
 });
 
-it.each(['job', 'Numbers', '3 kings', 'he is 40', 'job 7 sons', 'mark the one', 'samaritan'])(
-  'finds none in "%s"',
-  (query) => {
-    expect(findQueryReference(query)).toBeNull();
-  },
-);
+it.each([
+  'job',
+  'Numbers',
+  '3 kings',
+  'he is 40',
+  'job 7 sons',
+  'mark the one',
+  'samaritan',
+  'Jonah forty',
+  'lost -sheep',
+])('finds none in "%s"', (query) => {
+  expect(findQueryReference(query)).toBeNull();
+});

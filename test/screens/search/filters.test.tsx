@@ -73,3 +73,11 @@ it('disables "Clear filters" when there is no filter', async () => {
 
   expect(screen.getByRole('button', { name: 'Clear filters' })).toBeDisabled();
 });
+
+it('offers to clear the filter that hides the matches of a book name', async () => {
+  await pressByRole('radio', 'OT');
+
+  await searchFor('revelation');
+
+  expect(screen.getByRole('button', { name: 'Clear filters' })).toBeEnabled();
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ResultLimitBanner } from './result-limit-banner';
 import { Suggestions } from './suggestions';
 import { useTrailingSuggestions, type SearchResults } from '../../../data/search/search-queries';
-import { hasFewMatches, isCapped, type SearchMatches } from '../../../domain/search/search-result';
+import { hasTrailingSuggestions, isCapped, type SearchMatches } from '../../../domain/search/search-result';
 import { ThemeChips } from '../../topics';
 import type { SearchActions } from '../use-search-form';
 
@@ -16,7 +16,7 @@ interface ResultFooterProps {
 export function ResultFooter({ results, actions }: ResultFooterProps): ReactElement | null {
   const { matches, reference, topic, leadingSuggestions } = results;
   if (isCapped(matches)) return <ResultLimitBanner onSortOrderChange={actions.setSortOrder} />;
-  if (hasFewMatches(matches)) return <TrailingSuggestions matches={matches} onSearch={actions.submitText} />;
+  if (hasTrailingSuggestions(matches)) return <TrailingSuggestions matches={matches} onSearch={actions.submitText} />;
   const hasFoundNothing = matches.totalCount === 0 && !reference && !topic && leadingSuggestions?.verses.length === 0;
   return hasFoundNothing ? <ThemeChips /> : null;
 }

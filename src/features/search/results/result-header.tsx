@@ -21,13 +21,14 @@ interface ResultHeaderProps {
 export function ResultHeader({ results, actions, onOpenBookPicker }: ResultHeaderProps): ReactElement {
   const { matches, reference, topic, leadingSuggestions } = results;
   const hasMatches = matches.totalCount > 0;
+  const hasMatchInSomeBook = matches.bookCounts.some((count) => count > 0);
   return (
     <View style={[styles.header, hasMatches && styles.aboveMatches]}>
       {reference?.kind === 'passage' &&
         reference.passages.map((passage, index) => <PassageCard key={index} passage={passage} />)}
       {reference && reference.kind !== 'passage' && <ReferenceProblemCard problem={reference} />}
       {topic && <TopicCard topic={topic} />}
-      {!hasMatches && !reference && <NoMatchMessage results={results} actions={actions} />}
+      {!hasMatches && (!reference || hasMatchInSomeBook) && <NoMatchMessage results={results} actions={actions} />}
       {leadingSuggestions && <Suggestions suggestions={leadingSuggestions} onSearch={actions.submitText} />}
       {hasMatches && (
         <MatchSummary matches={matches} onSortOrderChange={actions.setSortOrder} onChartPress={onOpenBookPicker} />
