@@ -38,6 +38,23 @@ export function scrollRowToTop(list: VerseListHandle, index: number): void {
   if (row) list.scrollToOffset({ offset: row.top + ROUNDING_TOLERANCE, animated: false });
 }
 
+/** Scrolls to the row in each frame until neither it nor the list has moved since the last. Returns an effect cleanup. */
+export function holdRowAtTop(list: VerseListHandle, index: number, onSettled: () => void): () => void {
+  let previousOffsets = '';
+  let frameId = 0;
+
+  function checkFrame(): void {
+    const offsets = [list.getLayout(index)?.y, list.getAbsoluteLastScrollOffset()].join();
+    if (offsets === previousOffsets) return onSettled();
+    previousOffsets = offsets;
+    scrollRowToTop(list, index);
+    frameId = requestAnimationFrame(checkFrame);
+  }
+
+  checkFrame();
+  return () => cancelAnimationFrame(frameId);
+}
+
 interface RevealOptions {
   /** The height of the toolbar or sheet that covers the bottom of the list. */
   obscuredHeight: number;

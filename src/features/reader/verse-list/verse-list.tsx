@@ -60,7 +60,7 @@ export const VerseList = memo(function VerseList({
     flashedVerseId,
     obscuredHeight,
   });
-  const initialScrollProps = useInitialScroll(scrollingProps.ref, () =>
+  const initialScrollProps = useInitialScroll(scrollingProps.ref, verses, () =>
     getVerseIndex(verses, position.getTopVerseId()),
   );
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
