@@ -72,6 +72,24 @@ export const STUDY_SCENARIOS: readonly Scenario[] = [
     expectedText: 'You may be looking for',
   },
   {
+    name: 'search-quoted-verse',
+    path: '/',
+    performSteps: (page) => enterQuery(page, 'I am who I am'),
+    expectedText: 'Exodus 3:14',
+  },
+  {
+    name: 'search-passage-name',
+    path: '/',
+    performSteps: (page) => enterQuery(page, 'good samaritan'),
+    expectedText: 'Luke 10:25–37',
+  },
+  {
+    name: 'search-psalm-title',
+    path: '/',
+    performSteps: (page) => enterQuery(page, 'when he fled from Absalom'),
+    expectedText: 'Psalm 3:1',
+  },
+  {
     name: 'search-misspelling',
     path: '/',
     performSteps: (page) => enterQuery(page, 'good sheperd'),
