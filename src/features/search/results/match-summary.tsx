@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BookChart } from './book-chart';
+import { SortMenu } from './sort-menu';
 import { formatCount } from '../../../domain/count-format';
 import type { SortOrder } from '../../../domain/search/search-request';
 import type { SearchMatches } from '../../../domain/search/search-result';
 import { AppText } from '../../../ui/app-text';
-import { OptionMenu, type MenuOption } from '../../../ui/option-menu';
 import { useAnnouncement } from '../../../ui/use-announcement';
 
 interface MatchSummaryProps {
@@ -14,11 +14,6 @@ interface MatchSummaryProps {
   onSortOrderChange: (sortOrder: SortOrder) => void;
   onChartPress: () => void;
 }
-
-const SORT_OPTIONS: readonly MenuOption<SortOrder>[] = [
-  { value: 'bestMatch', label: 'Best match' },
-  { value: 'bibleOrder', label: 'Bible order' },
-];
 
 export const MatchSummary = memo(function MatchSummary({
   matches,
@@ -34,12 +29,7 @@ export const MatchSummary = memo(function MatchSummary({
         <AppText role="heading" variant="reference" color="text">
           {countText}
         </AppText>
-        <OptionMenu
-          title="Sort by"
-          options={SORT_OPTIONS}
-          value={request.sortOrder}
-          onValueChange={onSortOrderChange}
-        />
+        <SortMenu sortOrder={request.sortOrder} onSortOrderChange={onSortOrderChange} />
       </View>
       <BookChart bookCounts={bookCounts} filter={request} onPress={onChartPress} />
     </View>

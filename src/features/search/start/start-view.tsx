@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { RecentSearchList } from './recent-search-list';
+import { useRecentSearches } from '../../../data/recent-searches/recent-search-queries';
 import type { RecentSearch } from '../../../domain/recent-search';
-import { ScreenScrollView } from '../../../ui/screen-scroll-view';
 import { SectionHeader } from '../../../ui/section-header';
 import { ThemeChips } from '../../topics';
 import { ExampleList } from '../example-list';
@@ -11,19 +10,21 @@ import { INTRODUCTORY_EXAMPLES } from '../search-examples';
 import type { SearchActions } from '../use-search-form';
 
 interface StartViewProps {
-  recentSearches: readonly RecentSearch[];
   actions: SearchActions;
 }
 
 /** The content for an empty query. */
-export const StartView = memo(function StartView({ recentSearches, actions }: StartViewProps): ReactElement {
+export const StartView = memo(function StartView({ actions }: StartViewProps): ReactElement | null {
+  const { data: recentSearches } = useRecentSearches();
+  if (!recentSearches) return null;
+
   function restoreSearch(search: RecentSearch): void {
     actions.setFilter(search);
     actions.submitText(search.query);
   }
 
   return (
-    <ScreenScrollView onScrollBeginDrag={Keyboard.dismiss}>
+    <>
       <RecentSearchList searches={recentSearches} onSelect={restoreSearch} />
       {recentSearches.length === 0 && (
         <>
@@ -32,6 +33,6 @@ export const StartView = memo(function StartView({ recentSearches, actions }: St
         </>
       )}
       <ThemeChips />
-    </ScreenScrollView>
+    </>
   );
 });

@@ -2,18 +2,18 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ResultFooter } from './result-footer';
-import { ResultHeader } from './result-header';
-import { ResultRow } from './result-row';
+import { ResultFooter } from './results/result-footer';
+import { ResultRow } from './results/result-row';
+import { SearchListHeader } from './search-list-header';
 import { useScrollReset } from './use-scroll-reset';
-import type { SearchResults } from '../../../data/search/search-queries';
-import type { VerseResult } from '../../../domain/search/search-result';
-import { SINGLE_BATCH_LAYOUT } from '../../../ui/list-layout';
-import { useContentPadding } from '../../../ui/screen-scroll-view';
-import type { SearchActions } from '../use-search-form';
+import type { SearchActions } from './use-search-form';
+import type { SearchState } from './use-search-state';
+import type { VerseResult } from '../../domain/search/search-result';
+import { SINGLE_BATCH_LAYOUT } from '../../ui/list-layout';
+import { useContentPadding } from '../../ui/screen-scroll-view';
 
-interface ResultListProps {
-  results: SearchResults;
+interface SearchListProps {
+  state: SearchState;
   actions: SearchActions;
   onLoadNextPage: () => void;
   onOpenBookPicker: () => void;
@@ -23,26 +23,27 @@ interface ResultListProps {
 const INITIAL_DRAW_DISTANCE = 0;
 const SCROLLING_DRAW_DISTANCE = 400;
 
-export const ResultList = memo(function ResultList({
-  results,
+/** One list scrolls every state of the screen, so it is mounted and measured before the first results arrive. */
+export const SearchList = memo(function SearchList({
+  state,
   actions,
   onLoadNextPage,
   onOpenBookPicker,
-}: ResultListProps): ReactElement {
+}: SearchListProps): ReactElement {
   const contentPadding = useContentPadding();
-  const { matches, verses } = results;
-  const hasNextPage = verses.length < matches.verseIds.length;
-  const { listKey, hasScrolled, handleScroll } = useScrollReset(matches.request);
+  const results = state.status === 'valid' ? state.results : null;
+  const hasNextPage = results !== null && results.verses.length < results.matches.verseIds.length;
+  const { listKey, hasScrolled, handleScroll } = useScrollReset(results?.matches.request ?? null);
   // There is no keyExtractor: rows are keyed by index, so the next search updates them in place.
   return (
     <FlashList
       key={listKey}
       testID="search-results"
-      data={verses}
+      data={results?.verses}
       renderItem={renderResult}
       overrideProps={SINGLE_BATCH_LAYOUT}
-      ListHeaderComponent={<ResultHeader results={results} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
-      ListFooterComponent={hasNextPage ? null : <ResultFooter results={results} actions={actions} />}
+      ListHeaderComponent={<SearchListHeader state={state} actions={actions} onOpenBookPicker={onOpenBookPicker} />}
+      ListFooterComponent={results && !hasNextPage ? <ResultFooter results={results} actions={actions} /> : null}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={handleScroll}
       onEndReached={hasNextPage ? onLoadNextPage : undefined}

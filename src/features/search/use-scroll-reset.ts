@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { SearchRequest } from '../../../domain/search/search-request';
+import type { SearchRequest } from '../../domain/search/search-request';
 
 interface ScrollReset {
   listKey: number;
@@ -12,12 +12,13 @@ interface ScrollReset {
  * Starts each `request` at the top of the list. `listKey` changes only if the list was scrolled, because recycling the
  * rows is faster than mounting them. `scrollToOffset` would draw one frame of the new rows at the previous offset.
  */
-export function useScrollReset(request: SearchRequest): ScrollReset {
+export function useScrollReset(request: SearchRequest | null): ScrollReset {
   const [listKey, setListKey] = useState(0);
-  const [scrolledRequest, setScrolledRequest] = useState<SearchRequest | null>(null);
-  if (scrolledRequest !== null && scrolledRequest !== request) {
-    setScrolledRequest(null);
+  const [scrolledRequest, setScrolledRequest] = useState<SearchRequest | null>();
+  const hasScrolled = scrolledRequest !== undefined;
+  if (hasScrolled && scrolledRequest !== request) {
+    setScrolledRequest(undefined);
     setListKey(listKey + 1);
   }
-  return { listKey, hasScrolled: scrolledRequest !== null, handleScroll: () => setScrolledRequest(request) };
+  return { listKey, hasScrolled, handleScroll: () => setScrolledRequest(request) };
 }
