@@ -14,6 +14,8 @@ export interface FrequentTerm {
 
 /** FTS5 ranks a rarer term at query time, at a cost proportional to its number of verses. */
 const MIN_OCCURRENCE_COUNT = 250;
+/** A single lemma has a lower limit, because BM25 costs several times as much for each verse. */
+const MIN_RANKED_OCCURRENCE_COUNT = 25;
 
 /** Returns every word, lemma, prefix and phrase that is frequent in the ASV. */
 export function listFrequentTerms(corpus: readonly ParallelVerse[], vocabulary: Vocabulary): FrequentTerm[] {
@@ -44,11 +46,12 @@ function listFrequentPhrases(
       positionsByNextToken.set(nextToken, positions);
     }
     return [...positionsByNextToken]
-      .filter(([, positions]) => positions.length >= MIN_OCCURRENCE_COUNT)
-      .flatMap(([token, positions]) => [
-        { term: createTerm([...phrase, token]), occurrenceCount: positions.length },
-        ...extendPhrase([...phrase, token], positions),
-      ]);
+      .filter(([, positions]) => positions.length >= MIN_RANKED_OCCURRENCE_COUNT)
+      .flatMap(([token, positions]) => {
+        const term = createTerm([...phrase, token]);
+        if (!term.isRanked && positions.length < MIN_OCCURRENCE_COUNT) return [];
+        return [{ term, occurrenceCount: positions.length }, ...extendPhrase([...phrase, token], positions)];
+      });
   }
 
   return extendPhrase([], [...tokens.keys()]);

@@ -31,7 +31,7 @@ it('exposes the text, the book and the testament through verses_fts', async () =
   expect(rows).toEqual([{ id: 43_011_035, text: 'Jesus wept.', book_id: 43, testament: 'NT' }]);
 });
 
-it.each([createLemmaTerm(['love']), createLemmaTerm(['heart'])])(
+it.each([createLemmaTerm(['love']), createLemmaTerm(['heart']), createLemmaTerm(['shepherd'])])(
   'stores FTS5’s own ranking for $expression',
   async (term) => {
     const { ranking } = getPostingList(term, await loadPostingLists(database, [term]));
