@@ -13,7 +13,7 @@ test('every route has a scenario', () => {
 });
 
 test.describe('has no accessibility violation', () => {
-  testEachScenario(async (page, { allowsHorizontalOverflow }) => {
+  testEachScenario(VIEWPORTS.phone, async (page, { allowsHorizontalOverflow }) => {
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
       expect.soft(await listAxeViolations(page), `axe violations in the ${colorScheme} scheme`).toEqual([]);

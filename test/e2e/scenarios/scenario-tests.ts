@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 
 import { SCENARIOS } from '.';
 import { installClock } from './clock';
@@ -23,8 +23,13 @@ const test = baseTest.extend<object, { workerPage: Page }>({
   page: ({ workerPage }, runTest) => runTest(workerPage),
 });
 
-async function reachState(page: Page, { sampleName, path, performSteps, expectedText }: Scenario): Promise<void> {
+async function reachState(
+  page: Page,
+  viewport: ViewportSize,
+  { sampleName, path, performSteps, expectedText }: Scenario,
+): Promise<void> {
   await resetPage(page, sampleName);
+  await page.setViewportSize(viewport);
   await openPath(page, path);
   await performSteps?.(page);
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
@@ -32,11 +37,14 @@ async function reachState(page: Page, { sampleName, path, performSteps, expected
   await waitForStableLayout(page);
 }
 
-/** Declares one test for each scenario, which reaches its state and then calls `inspectState`. */
-export function testEachScenario(inspectState: (page: Page, scenario: Scenario) => Promise<void>): void {
+/** Declares one test for each scenario, which reaches its state at `viewport` and then calls `inspectState`. */
+export function testEachScenario(
+  viewport: ViewportSize,
+  inspectState: (page: Page, scenario: Scenario) => Promise<void>,
+): void {
   for (const scenario of SCENARIOS) {
     test(scenario.name, async ({ page }) => {
-      await reachState(page, scenario);
+      await reachState(page, viewport, scenario);
       await inspectState(page, scenario);
     });
   }
