@@ -195,6 +195,15 @@ test('scrolls a verse in the middle of a chapter clear of Verse Actions', async 
   await expectUncovered(getVerse(page, 6));
 });
 
+test('keeps the selected verse above Verse Actions when the window becomes smaller', async ({ page }) => {
+  await page.goto('/read/43/1');
+  await openVerseActions(page, 5);
+
+  await page.setViewportSize(SMALL_PHONE);
+
+  await expectAtTopOfList(page, 5);
+});
+
 test('scrolls the text while Verse Actions is open', async ({ page }) => {
   await page.goto('/read/43/1');
   await openVerseActions(page, 1);

@@ -36,7 +36,7 @@ function getVerseKey(verse: ChapterVerse): string {
   return String(verse.id);
 }
 
-/** Opens at the top verse of `position`. The parent must remount it when `chapter` changes. */
+/** Opens at the selected verse, or at the top verse of `position`. The parent must remount it when `chapter` changes. */
 export const VerseList = memo(function VerseList({
   route: { targetRange, planPassage },
   chapter,
@@ -61,7 +61,7 @@ export const VerseList = memo(function VerseList({
     obscuredHeight,
   });
   const initialScrollProps = useInitialScroll(scrollingProps.ref, verses, () =>
-    getVerseIndex(verses, position.getTopVerseId()),
+    getVerseIndex(verses, lastSelectedVerseId ?? position.getTopVerseId()),
   );
   const targetsSeveralVerses = targetRange !== null && targetRange.endVerseId > targetRange.startVerseId;
   const lastPlanVerse = planPassage && verses.findLast(({ id }) => containsVerse(planPassage.range, id));
