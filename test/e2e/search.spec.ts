@@ -50,3 +50,25 @@ test('a new search starts at the top and leaves the focus in the field', async (
   await expect(page.getByRole('heading', { name: '881 verses' })).toBeInViewport();
   await expect(getSearchField(page)).toBeFocused();
 });
+
+test('a search starts at the top after the start view was scrolled', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Peace' }).scrollIntoViewIfNeeded();
+
+  await getSearchField(page).fill('Jesus');
+
+  await expect(page.getByRole('heading', { name: '881 verses' })).toBeInViewport();
+});
+
+test('the results reach the tab bar when the title is collapsed', async ({ page }) => {
+  await page.goto('/');
+  const getListBottom = () =>
+    page.getByTestId('search-results').evaluate((list) => list.getBoundingClientRect().bottom);
+  const expectedBottom = await getListBottom();
+
+  await getSearchField(page).fill('Jesus');
+
+  await expect(page.getByRole('heading', { name: '881 verses' })).toBeVisible();
+  await expect.poll(getListBottom).toBe(expectedBottom);
+});
