@@ -33,5 +33,6 @@ export async function listPsalmTitleResults(
   return rows.map(({ chapter, text }) => ({
     verseId: encodeVerseId({ bookId: PSALMS_BOOK_ID, chapter, verse: 1 }),
     snippet: buildSnippet(TITLE_LABEL + text, highlightTargets),
+    isPsalmTitle: true,
   }));
 }

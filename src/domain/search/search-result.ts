@@ -26,6 +26,8 @@ export interface SearchMatches {
 export interface VerseResult {
   verseId: number;
   snippet: Snippet;
+  /** True when `snippet` is the title of the verse's psalm. */
+  isPsalmTitle?: boolean;
 }
 
 /** The words that the ASV uses in place of `typedWord`, each with the query that results from the replacement. */

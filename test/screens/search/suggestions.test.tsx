@@ -89,5 +89,13 @@ it('refers to the topic when no verse has its name', async () => {
 
   await searchFor('loneliness');
 
-  expect(screen.getByText(/The topic gathers the passages/)).toBeOnTheScreen();
+  expect(screen.getByText(/Try the topic above/)).toBeOnTheScreen();
+});
+
+it('says when the words are in the title of a psalm', async () => {
+  await renderApp();
+
+  await searchFor('when he fled from Absalom');
+
+  expect(screen.getByText('These words are in the title of a psalm.')).toBeOnTheScreen();
 });
