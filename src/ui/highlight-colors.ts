@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern';
 
-import type { ThemeColors } from './tokens';
+import { COLORS, type ThemeColors } from './tokens';
 import type { HighlightColor } from '../domain/annotations';
 
 interface HighlightSwatch {
@@ -16,4 +16,9 @@ export function getHighlightSwatch(highlightColor: HighlightColor, colors: Theme
     .with('pink', () => ({ label: 'Pink', backgroundColor: colors.pink }))
     .with('purple', () => ({ label: 'Purple', backgroundColor: colors.purple }))
     .exhaustive();
+}
+
+/** The swatch in a color picker. It is light in both themes, because the dark tints look alike with no text on them. */
+export function getPickerSwatch(highlightColor: HighlightColor): HighlightSwatch {
+  return getHighlightSwatch(highlightColor, COLORS.light);
 }

@@ -131,7 +131,8 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: SHADOWS.sheet,
+    // The first shadow is an outline, which separates the sheet from a dark page.
+    boxShadow: `0 0 0 1px ${colors.border}, ${SHADOWS.sheet}`,
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 8 },
   handleIndicator: { width: 38, height: 5, borderRadius: RADII.pill, backgroundColor: colors.controlTrack },
@@ -150,7 +151,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 4,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1, marginVertical: 8 },
+  // numberOfLines clips to the line box, and the heading's line height would cut off its descenders.
+  title: { flex: 1, marginVertical: 7, lineHeight: 28 },
   closeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 6 },
   closeCircle: {
     flex: 1,

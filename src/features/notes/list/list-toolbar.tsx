@@ -5,9 +5,9 @@ import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../domain/annotatio
 import { formatCount } from '../../../domain/count-format';
 import type { AnnotationFilter, AnnotationOrder } from '../../../domain/notes/annotation';
 import { AppText } from '../../../ui/app-text';
-import { getHighlightSwatch } from '../../../ui/highlight-colors';
+import { getPickerSwatch } from '../../../ui/highlight-colors';
 import { OptionMenu, type MenuOption } from '../../../ui/option-menu';
-import { createStylesHook, useColors } from '../../../ui/theme';
+import { createStylesHook } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 
 interface ListToolbarProps {
@@ -39,13 +39,12 @@ export function ListToolbar({
   onOrderChange,
 }: ListToolbarProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const countText = formatCount(matchCount, KIND_NOUNS[filter.kind]);
   useAnnouncement(countText);
   const colorOptions: MenuOption<HighlightColor | null>[] = [
     { value: null, label: 'Any color', leading: <View style={styles.swatch} /> },
     ...HIGHLIGHT_COLORS.map((color) => {
-      const { label, backgroundColor } = getHighlightSwatch(color, colors);
+      const { label, backgroundColor } = getPickerSwatch(color);
       return { value: color, label, leading: <View style={[styles.swatch, { backgroundColor }]} /> };
     }),
   ];

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { useSetHighlights } from '../../../data/highlights/highlight-queries';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../domain/annotations';
-import { getHighlightSwatch } from '../../../ui/highlight-colors';
+import { getPickerSwatch } from '../../../ui/highlight-colors';
 import { Icon } from '../../../ui/icon';
-import { createStylesHook, useColors } from '../../../ui/theme';
+import { ColorSchemeProvider, createStylesHook } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 
@@ -19,12 +19,11 @@ interface HighlightPickerProps {
 /** An option is checked only when it applies to every one of `verseIds`. */
 export function HighlightPicker({ verseIds, highlightColors }: HighlightPickerProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const { mutate: setHighlights } = useSetHighlights();
   return (
     <View role="radiogroup" aria-label="Highlight" style={styles.picker}>
       {HIGHLIGHT_COLORS.map((color) => {
-        const { label, backgroundColor } = getHighlightSwatch(color, colors);
+        const { label, backgroundColor } = getPickerSwatch(color);
         const isChecked = verseIds.every((verseId) => highlightColors.get(verseId) === color);
         return (
           <Touchable
@@ -35,7 +34,9 @@ export function HighlightPicker({ verseIds, highlightColors }: HighlightPickerPr
             onPress={() => setHighlights({ verseIds, color })}
             style={[styles.option, isChecked && styles.checkedOption]}
           >
-            <View style={[styles.swatch, { backgroundColor }]}>{isChecked && <Icon icon={Check} />}</View>
+            <View style={[styles.swatch, { backgroundColor }]}>
+              <ColorSchemeProvider value="light">{isChecked && <Icon icon={Check} />}</ColorSchemeProvider>
+            </View>
           </Touchable>
         );
       })}
