@@ -22,6 +22,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenScrollView>
         <ScreenTitle title="Settings" isTabRoot />
+        <CorruptionBanner />
         <View style={styles.firstSection}>
           <ReminderSettings />
         </View>
@@ -34,7 +35,6 @@ export function SettingsScreen(): ReactElement {
         </ListGroup>
 
         <SectionHeader title="Your data stays on this phone" />
-        <CorruptionBanner />
         <ListGroup>
           <ListRow icon={Archive} title="Back up and restore" onPress={() => router.navigate('/backup')} />
           <DeleteAllRow />

@@ -21,5 +21,5 @@ export function CorruptionBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: 12 },
+  banner: { marginBottom: 16 },
 });
