@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { createStylesHook } from './theme';
 import { RADII } from './tokens';
 import { Touchable } from './touchable';
+import { useWideLayout } from './use-wide-layout';
 
 interface SwipeableCardProps extends PropsWithChildren {
   /** Names the item in the accessibility label of the Remove button. */
@@ -22,6 +23,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 /** A list card that reveals Remove on a swipe to the left. It includes the gap below it. */
 export function SwipeableCard({ itemName, onPress, onRemove, children }: SwipeableCardProps): ReactElement {
   const styles = useStyles();
+  const { isWide, onLayout } = useWideLayout();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isOpenRef = useRef(false);
 
@@ -47,14 +49,14 @@ export function SwipeableCard({ itemName, onPress, onRemove, children }: Swipeab
   }
 
   return (
-    <View style={styles.row}>
+    <View onLayout={onLayout} style={styles.row}>
       <Swipeable
         ref={swipeableRef}
         renderRightActions={renderRemoveButton}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => (isOpenRef.current = true)}
         onSwipeableClose={() => (isOpenRef.current = false)}
-        containerStyle={styles.container}
+        containerStyle={isWide ? styles.clippingContainer : styles.container}
       >
         <TouchableCard
           onPress={handlePress}
@@ -71,6 +73,8 @@ export function SwipeableCard({ itemName, onPress, onRemove, children }: Swipeab
 const useStyles = createStylesHook((colors) => ({
   row: { paddingBottom: 12 },
   container: { overflow: 'visible' },
+  // On a tablet the list ends before the screen does, so the card slides under its own outline.
+  clippingContainer: { overflow: 'hidden', borderRadius: RADII.card },
   removeButton: {
     width: 84,
     alignItems: 'center',

@@ -30,7 +30,13 @@ export function PassageQuote({ reference, passage }: PassageQuoteProps): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  quote: { flexShrink: 1, maxHeight: '45%', paddingVertical: 12, backgroundColor: colors.surfaceMuted },
+  quote: {
+    flexShrink: 1,
+    maxHeight: '45%',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
   scrollView: { flexGrow: 0 },
-  content: { paddingHorizontal: 16 },
+  content: { paddingHorizontal: 16, paddingVertical: 12 },
 }));
