@@ -80,6 +80,14 @@ describe('topic screen', () => {
     expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(['Care', 'Examples']);
   });
 
+  it('marks a subtopic that only refers to other topics', async () => {
+    await renderApp({ initialUrl: '/topics/prayer' });
+
+    await pressButton('Subtopics');
+
+    expect(screen.getByRole('radio', { name: 'Intercessory' })).toHaveTextContent(/See related topics/);
+  });
+
   it('returns from a subtopic to the whole topic', async () => {
     await renderApp({ initialUrl: '/topics/care' });
     await pressButton('Subtopics');

@@ -48,7 +48,7 @@ export const CREDIT_SECTIONS: readonly { title: string; credits: readonly Credit
       {
         name: 'Themes, daily verses and the plan',
         description: 'An AI model selected these passages for this app. The words are always the Bible’s own.',
-        terms: 'Model-labelled',
+        terms: 'Selected by an AI model',
       },
     ],
   },

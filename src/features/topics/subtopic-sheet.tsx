@@ -33,7 +33,7 @@ export function SubtopicSheet({ topic, selectedSubtopicId, onSelect, onClose }: 
               role="radio"
               aria-checked={id === selectedSubtopicId}
               title={title}
-              subtitle={source}
+              subtitle={passageCount === 0 ? 'See related topics' : source}
               value={passageCount > 0 ? formatNumber(passageCount) : undefined}
               trailing={
                 <View style={styles.checkmark}>

@@ -114,7 +114,7 @@ it('clears a search that has no matches', async () => {
   await renderNotesList();
   await searchNotes('%');
 
-  await pressButton('Clear filters');
+  await pressButton('Show all');
 
   expect(listReferences()).toHaveLength(4);
 });

@@ -35,7 +35,7 @@ export function EmptyList({ filter, currentDate, onClearFilter }: EmptyListProps
   if (filter.color !== null || filter.searchTerms.length > 0) {
     return (
       <EmptyState icon={SearchX} title="Nothing matches" message={getNoMatchMessage(filter)}>
-        <Button variant="secondary" label="Clear filters" onPress={onClearFilter} />
+        <Button variant="secondary" label="Show all" onPress={onClearFilter} />
       </EmptyState>
     );
   }
