@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-import { DESKTOP_VIEWPORT, setViewport, VIEWPORTS } from './display';
+import { DESKTOP_VIEWPORT, setViewport } from './display';
 
 /** Opens `path`, and waits for the first screen. Every screen has a heading or a button. */
 export async function openPath(page: Page, path: string): Promise<void> {
@@ -35,11 +35,12 @@ export async function enterText(page: Page, label: string, text: string): Promis
   await page.getByLabel(label, { exact: true }).fill(text);
 }
 
-/** Widens the window to reach the stand-in panel, and restores the phone's size. */
+/** Widens the window to reach the stand-in panel, and restores its size. */
 export async function toggleStandIn(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize()!;
   await setViewport(page, DESKTOP_VIEWPORT);
   await toggleSwitch(page, name);
-  await setViewport(page, VIEWPORTS.phone);
+  await setViewport(page, viewport);
 }
 
 /** Starts on the Backup screen. */
