@@ -51,7 +51,7 @@ export function ChapterReader({ initialRoute, isToolbarVisible }: ChapterReaderP
   const replaceChapter = useReplaceChapter();
   useHistoryRecording(location, isTextVisible ? chapter.translationId : undefined);
 
-  // A change of either value resizes every row, so the list remounts and opens at the same top verse.
+  // A change of either value resizes every row, so the list remounts and opens at the selected or the top verse.
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const toolbarHeight = useToolbarHeight();
   // The height is kept after the sheet closes: removing the padding would move the text at the end of a chapter.

@@ -21,3 +21,7 @@ it('aligns a lower row with the top edge for "start"', () => {
 it('shows the top of a row that is taller than the viewport', () => {
   expect(getRevealOffset({ top: 1200, height: 900 }, VIEWPORT, 'nearest')).toBe(1200);
 });
+
+it.each([999, 998.7, 1000.4])('returns null for a row whose top, %d, rounds to that of the viewport', (top) => {
+  expect(getRevealOffset({ top, height: 900 }, VIEWPORT, 'nearest')).toBeNull();
+});

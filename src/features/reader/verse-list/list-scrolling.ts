@@ -1,7 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { NativeScrollEvent } from 'react-native';
 
-import { getRevealOffset, type ScrollAlignment, type VerticalBounds } from '../../../domain/reader/scroll-offset';
+import {
+  getRevealOffset,
+  ROUNDING_TOLERANCE,
+  type ScrollAlignment,
+  type VerticalBounds,
+} from '../../../domain/reader/scroll-offset';
 import type { ChapterVerse } from '../../../domain/verse';
 
 // These functions use scrollToOffset. scrollToIndex ignores the list's bottom padding when it limits the offset,
@@ -11,7 +16,6 @@ export type VerseListHandle = FlashListRef<ChapterVerse>;
 
 /** A row with less than this height in the viewport shows no whole line of text. */
 const MIN_VISIBLE_HEIGHT = 32;
-export const ROUNDING_TOLERANCE = 1;
 
 function getRowBounds(list: VerseListHandle, index: number): VerticalBounds | null {
   const layout = list.getLayout(index);

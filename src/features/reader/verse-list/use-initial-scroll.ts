@@ -2,7 +2,8 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect, useState, type RefObject } from 'react';
 
-import { holdRowAtTop, ROUNDING_TOLERANCE, type VerseListHandle } from './list-scrolling';
+import { holdRowAtTop, type VerseListHandle } from './list-scrolling';
+import { ROUNDING_TOLERANCE } from '../../../domain/reader/scroll-offset';
 import type { ChapterVerse } from '../../../domain/verse';
 
 type InitialScrollProps = Partial<FlashListProps<ChapterVerse>>;
