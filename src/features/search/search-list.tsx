@@ -33,7 +33,7 @@ export const SearchList = memo(function SearchList({
   const contentPadding = useContentPadding();
   const results = state.status === 'valid' ? state.results : null;
   const hasNextPage = results !== null && results.verses.length < results.matches.verseIds.length;
-  const { listKey, hasScrolled, handleScroll } = useScrollReset(results?.matches.request ?? null);
+  const { listKey, hasScrolled, handleScroll } = useScrollReset(state);
   // There is no keyExtractor: rows are keyed by index, so the next search updates them in place.
   return (
     <FlashList
