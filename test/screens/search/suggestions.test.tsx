@@ -92,10 +92,10 @@ it('refers to the topic when no verse has its name', async () => {
   expect(screen.getByText(/Try the topic above/)).toBeOnTheScreen();
 });
 
-it('says when the words are in the title of a psalm', async () => {
+it.each(['when he fled from Absalom', 'Maschil'])('says that "%s" is in the title of a psalm', async (query) => {
   await renderApp();
 
-  await searchFor('when he fled from Absalom');
+  await searchFor(query);
 
-  expect(screen.getByText('These words are in the title of a psalm.')).toBeOnTheScreen();
+  expect(screen.getByText('This is in the title of a psalm.')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ function formatExplanation({ matches, topic, leadingSuggestions }: SearchResults
   const hiddenCount = countFilteredMatches(matches.bookCounts, NO_SEARCH_FILTER);
   if (hiddenCount > 0) return `Your filter hides ${formatCount(hiddenCount, 'verse')} from the rest of the Bible.`;
   if (leadingSuggestions?.correctedQuery) return 'No verse has this spelling.';
+  if (leadingSuggestions?.verses[0]?.isPsalmTitle) return 'This is in the title of a psalm.';
   if (topic) return 'The ASV words this differently. Try the topic above.';
-  if (leadingSuggestions?.verses[0]?.isPsalmTitle) return 'These words are in the title of a psalm.';
   return 'No verse has all of these words. The ASV may word it differently.';
 }
