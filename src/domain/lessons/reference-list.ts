@@ -22,7 +22,7 @@ const LIST_MARKER_PATTERN = /^(?:[•*–-]|\d+[.)]\s|and\s)\s*/i;
 /** A part with no book name, such as "4:1" after "John 3:16". */
 const NUMBERS_ONLY_PATTERN = /^\d[\d\s:.,–—-]*$/;
 
-const UNKNOWN_REFERENCE_REASON = 'Use a book and a chapter, like John 3:16.';
+const UNKNOWN_REFERENCE_REASON = 'Check the book’s name, and write it like John 3:16.';
 
 /** Parses "Matt 18:21-35; Gen 50:15-21". Each part ends up in `ranges` or in `unreadableParts`, in the typed order. */
 export function parseReferenceList(text: string): ReferenceList {

@@ -66,7 +66,7 @@ export function RestoreDialog({ backup, onClose }: RestoreDialogProps): ReactEle
             {`Made on ${formatFullDate(backup.exportedAt)}. `}
             {counts.length === 0
               ? 'It holds only settings, which will replace yours.'
-              : 'These will be added to what’s on this phone, and the backup’s settings will replace yours.'}
+              : 'The items below will be added to what’s on this phone, and the backup’s settings will replace yours.'}
           </AppText>
           <RecordCountList counts={counts} />
         </DialogPanel>

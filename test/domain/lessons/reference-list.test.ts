@@ -26,7 +26,7 @@ it('does not continue a book across an unreadable part', () => {
 });
 
 it.each([
-  ['Hezekiah 2:1', 'Use a book and a chapter, like John 3:16.'],
+  ['Hezekiah 2:1', 'Check the book’s name, and write it like John 3:16.'],
   ['John 3:99', 'John 3 has 36 verses.'],
   ['Acts 8:37', expect.stringContaining('The ASV leaves this verse out')],
 ])('names the unreadable part %s', (text, reason) => {

@@ -32,7 +32,7 @@ export function PassageQuote({ reference, passage }: PassageQuoteProps): ReactEl
 const useStyles = createStylesHook((colors) => ({
   quote: {
     flexShrink: 1,
-    maxHeight: '45%',
+    maxHeight: '50%',
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,

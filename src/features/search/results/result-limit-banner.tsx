@@ -13,7 +13,7 @@ export function ResultLimitBanner({ onSortOrderChange }: ResultLimitBannerProps)
   return (
     <Banner
       icon={ListFilter}
-      message={`Showing the best ${MAX_RANKED_MATCH_COUNT}. To narrow them, refine your search.`}
+      message={`Showing the best ${MAX_RANKED_MATCH_COUNT}. For fewer, refine your search.`}
       action={{ label: 'Show all', onPress: () => onSortOrderChange('bibleOrder') }}
     />
   );
