@@ -90,7 +90,7 @@ const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
 const config: ExpoConfig = {
   name: 'Scripture Study',
   slug: 'offline-scripture-study',
-  version: '1.1.0',
+  version: '1.1.1',
   scheme: 'scripturestudy',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
