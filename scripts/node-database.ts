@@ -4,7 +4,8 @@ import BetterSqlite3 from 'better-sqlite3';
 
 import { BIBLE_DATABASE_PATH } from './paths';
 import { prepareUserDatabase } from '../src/data/migrations/prepare-user-database';
-import { createDatabase, type Database, type SqliteDriver, type SqlValue } from '../src/services/database';
+import { createDatabase, type Database, type SqliteDriver } from '../src/services/database';
+import { createStatementCache } from '../src/services/statement-cache';
 
 /** Opens the user database with better-sqlite3 and attaches the built Bible file. */
 export function openNodeDriver(userDatabasePath: string = ':memory:'): SqliteDriver {
@@ -13,10 +14,13 @@ export function openNodeDriver(userDatabasePath: string = ':memory:'): SqliteDri
   }
   const connection = new BetterSqlite3(userDatabasePath);
   connection.prepare('ATTACH DATABASE ? AS bible').run(BIBLE_DATABASE_PATH);
+  const statementCache = createStatementCache(async (sql) => {
+    const statement = connection.prepare(sql);
+    // better-sqlite3 finalizes a statement when it is garbage-collected or its connection closes.
+    return { selectRows: async (parameters) => statement.all(parameters), finalize: async () => {} };
+  });
   return {
-    async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-      return connection.prepare<unknown[], Row>(sql).all(parameters);
-    },
+    selectRows: statementCache.selectRows,
     async executeStatement(sql, parameters = []) {
       return { changedRowCount: connection.prepare(sql).run(parameters).changes };
     },

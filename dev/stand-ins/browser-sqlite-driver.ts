@@ -1,8 +1,10 @@
-import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { zipObject } from 'es-toolkit/array/zipObject';
 import { once } from 'es-toolkit/function/once';
 
 import { listStorageKeys } from './local-storage';
 import type { SqliteDriver, SqlValue } from '../../src/services/database';
+import { createStatementCache, type PreparedStatement } from '../../src/services/statement-cache';
 
 /** Defined by the script tag in public/index.html. */
 declare function sqlite3InitModule(): Promise<Sqlite3Static>;
@@ -29,10 +31,9 @@ export async function openBrowserDriver(): Promise<SqliteDriver> {
   const flags = sqlite3.capi.SQLITE_DESERIALIZE_FREEONCLOSE | sqlite3.capi.SQLITE_DESERIALIZE_READONLY;
   connection.checkRc(sqlite3.capi.sqlite3_deserialize(connection, 'bible', bytesPointer, byteCount, byteCount, flags));
 
+  const statementCache = createStatementCache(async (sql) => prepareStatement(connection, sql));
   return {
-    async selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
-      return connection.selectObjects(sql, convertParameters(parameters)) as Row[];
-    },
+    selectRows: statementCache.selectRows,
     async executeStatement(sql, parameters) {
       connection.exec(sql, { bind: convertParameters(parameters) });
       return { changedRowCount: connection.changes() };
@@ -41,7 +42,25 @@ export async function openBrowserDriver(): Promise<SqliteDriver> {
       connection.exec(sql);
     },
     async closeConnection() {
+      await statementCache.finalizeStatements();
       connection.close();
+    },
+  };
+}
+
+function prepareStatement(connection: Database, sql: string): PreparedStatement {
+  const statement = connection.prepare(sql);
+  const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];
+  return {
+    async selectRows(parameters) {
+      statement.reset(true);
+      if (parameters.length > 0) statement.bind([...parameters]);
+      const valueLists: unknown[][] = [];
+      while (statement.step()) valueLists.push(statement.get([]));
+      return valueLists.map((values) => zipObject(columnNames, values));
+    },
+    async finalize() {
+      statement.finalize();
     },
   };
 }

@@ -108,3 +108,12 @@ it('closes the connection on closeConnection', async () => {
 
   expect(getOpenConnectionCount()).toBe(0);
 });
+
+it('closes a connection that has cached statements', async () => {
+  const database = await openNativeDatabase(createBibleAsset());
+  await database.selectRows('SELECT 1');
+
+  await database.closeConnection();
+
+  expect(getOpenConnectionCount()).toBe(0);
+});

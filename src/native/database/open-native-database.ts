@@ -3,14 +3,27 @@ import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from
 
 import { deleteDamagedBibleFile, installBibleFile } from './install-bible-file';
 import { createDatabase, type Database, type SqliteDriver } from '../../services/database';
+import { createStatementCache, type PreparedStatement } from '../../services/statement-cache';
 
 export const USER_DATABASE_FILE_NAME = 'user.db';
 
-function createDriver(connection: SQLiteDatabase, bibleAsset: Asset): SqliteDriver {
+async function prepareStatement(connection: SQLiteDatabase, sql: string): Promise<PreparedStatement> {
+  const statement = await connection.prepareAsync(sql);
   return {
-    async selectRows(sql, parameters = []) {
+    async selectRows(parameters) {
+      const result = await statement.executeAsync([...parameters]);
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+}
+
+function createDriver(connection: SQLiteDatabase, bibleAsset: Asset): SqliteDriver {
+  const statementCache = createStatementCache((sql) => prepareStatement(connection, sql));
+  return {
+    async selectRows(sql, parameters) {
       try {
-        return await connection.getAllAsync(sql, [...parameters]);
+        return await statementCache.selectRows(sql, parameters);
       } catch (error) {
         // If the cause is a damaged page of the Bible file, the next launch installs a new copy.
         deleteDamagedBibleFile(bibleAsset);
@@ -22,7 +35,10 @@ function createDriver(connection: SQLiteDatabase, bibleAsset: Asset): SqliteDriv
       return { changedRowCount: changes };
     },
     executeScript: (sql) => connection.execAsync(sql),
-    closeConnection: () => connection.closeAsync(),
+    async closeConnection() {
+      await statementCache.finalizeStatements();
+      await connection.closeAsync();
+    },
   };
 }
 

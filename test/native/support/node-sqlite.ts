@@ -12,11 +12,22 @@ export const defaultDatabaseDirectory = resolveTestPath('document/SQLite');
 export const openDatabaseAsync = jest.fn(async (databaseName: string) => {
   const connection = new BetterSqlite3(path.join(defaultDatabaseDirectory, databaseName));
   connections.push(connection);
+  const openStatements = new Set<BetterSqlite3.Statement>();
   return {
-    getAllAsync: async (sql: string, parameters: unknown[]) => connection.prepare(sql).all(parameters),
+    async prepareAsync(sql: string) {
+      const statement = connection.prepare(sql);
+      openStatements.add(statement);
+      return {
+        executeAsync: async (parameters: unknown[]) => ({ getAllAsync: async () => statement.all(parameters) }),
+        finalizeAsync: async () => openStatements.delete(statement),
+      };
+    },
     runAsync: async (sql: string, parameters: unknown[]) => connection.prepare(sql).run(parameters),
     execAsync: async (sql: string) => connection.exec(sql),
-    closeAsync: async () => connection.close(),
+    async closeAsync() {
+      if (openStatements.size > 0) throw new Error('unable to close due to unfinalized statements');
+      connection.close();
+    },
   };
 });
 
